@@ -1,0 +1,106 @@
+// The recipe model. Weights are grams, temperatures °C and timestamps epoch milliseconds.
+
+export const CATEGORIES = ['bread', 'sourdough', 'pizza', 'pastry', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const INGREDIENT_ROLES = ['flour', 'water', 'salt', 'starter', 'preferment', 'other'] as const;
+export type IngredientRole = (typeof INGREDIENT_ROLES)[number];
+
+export const STAGE_KINDS = ['preferment', 'mix', 'bulk', 'shape', 'proof', 'coldProof', 'bake', 'other'] as const;
+export type StageKind = (typeof STAGE_KINDS)[number];
+
+export interface Ingredient {
+  /** Unique within its recipe. */
+  id: string;
+  name: string;
+  grams: number;
+  role: IngredientRole;
+  /** Roles `starter` and `preferment` only. Defaults to 100. */
+  hydrationPct?: number;
+  /** Role `other` only: the water inside milk, eggs or butter. */
+  waterContentPct?: number;
+  /** A topping or filling scales with the recipe but counts in neither dough weight nor hydration. */
+  isExcludedFromDough?: boolean;
+  /** The stage at which the row is weighed. Defaults to the first stage that is not a preferment. */
+  stageId?: string;
+}
+
+export interface Stage {
+  /** Unique within its recipe. */
+  id: string;
+  kind: StageKind;
+  title: string;
+  instructions: string;
+  /** 0 means that the stage has no timer. */
+  durationMin: number;
+  reminderIntervalMin?: number;
+  /** Without a count, reminders repeat until the end of the stage. */
+  reminderCount?: number;
+  /** Defaults to "Fold" in a bulk stage and to the stage title elsewhere. */
+  reminderLabel?: string;
+  /** Proof stages only: minutes before the end at which to preheat the oven. */
+  preheatLeadMin?: number;
+  /** The Learn item that explains this stage. */
+  lessonId?: string;
+}
+
+/** What a baker writes. Array order is display order. */
+export interface RecipeContent {
+  name: string;
+  category: Category;
+  yieldNote?: string;
+  /** The dough temperature that the stage durations assume. */
+  doughTempC?: number;
+  equipment?: string;
+  sourcePackId?: string;
+  ingredients: Ingredient[];
+  stages: Stage[];
+}
+
+export interface Recipe extends RecipeContent {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface Note {
+  id: string;
+  recipeId: string;
+  text: string;
+  ambientTempC?: number;
+  createdAt: number;
+  updatedAt: number;
+}
+
+/** True for the roles that hold both flour and water, at `hydrationPct`. */
+export function hasOwnHydration(role: IngredientRole): boolean {
+  return role === 'starter' || role === 'preferment';
+}
+
+export function isProofStage(kind: StageKind): boolean {
+  return kind === 'proof' || kind === 'coldProof';
+}
+
+export function getTotalDurationMin(stages: readonly Pick<Stage, 'durationMin'>[]): number {
+  return stages.reduce((total, stage) => total + stage.durationMin, 0);
+}
+
+/** Returns the rows weighed at `stageId`, including unassigned rows at the default stage. */
+export function getStageIngredients(
+  { ingredients, stages }: Pick<RecipeContent, 'ingredients' | 'stages'>,
+  stageId: string,
+): Ingredient[] {
+  const defaultStage = stages.find((stage) => stage.kind !== 'preferment') ?? stages[0];
+  return ingredients.filter((ingredient) => {
+    const assignedStage = stages.find((stage) => stage.id === ingredient.stageId);
+    return (assignedStage ?? defaultStage)?.id === stageId;
+  });
+}
+
+/** Returns the first id of the form `prefix-N` that no row uses. */
+export function createRowId(prefix: 'ingredient' | 'stage', rows: readonly { id: string }[]): string {
+  const usedIds = new Set(rows.map((row) => row.id));
+  let suffix = rows.length + 1;
+  while (usedIds.has(`${prefix}-${suffix}`)) suffix += 1;
+  return `${prefix}-${suffix}`;
+}
