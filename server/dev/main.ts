@@ -70,7 +70,15 @@ async function runDevServer(databaseUrl: string, port: number): Promise<void> {
   await Promise.all([smtpServer.close(), closeDatabase(database)]);
 }
 
+function handleFailure(error: unknown): never {
+  if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
+    console.log('Server not started: its port is in use. Stop the other process or set PORT.');
+    process.exit(1);
+  }
+  throw error;
+}
+
 const databaseUrl = getDevDatabaseUrl();
 if (await prepareDatabase(databaseUrl)) {
-  await runDevServer(databaseUrl, Number(process.env.PORT ?? DEFAULT_PORT));
+  await runDevServer(databaseUrl, Number(process.env.PORT ?? DEFAULT_PORT)).catch(handleFailure);
 }

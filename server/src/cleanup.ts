@@ -1,6 +1,7 @@
 // Removes expired codes, sessions and rate-limit counters. Safe to run in every process.
 import { lte } from 'drizzle-orm';
 
+import type { Database } from './db/database.js';
 import { rateLimits, sessions, signInCodes } from './db/schema.js';
 import type { Dependencies } from './dependencies.js';
 
@@ -8,18 +9,17 @@ const CLEANUP_INTERVAL_MS = 15 * 60 * 1000;
 
 type CleanupDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger'>;
 
-export async function deleteExpiredRows({ database, clock }: CleanupDependencies): Promise<void> {
-  const now = clock.getCurrentTime();
+export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
   await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
   await database.delete(sessions).where(lte(sessions.expiresAt, now));
   await database.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
 }
 
 /** Returns a function that cancels the schedule. */
-export function scheduleCleanup(dependencies: CleanupDependencies): () => void {
+export function scheduleCleanup({ database, clock, logger }: CleanupDependencies): () => void {
   const interval = setInterval(() => {
-    deleteExpiredRows(dependencies).catch((error: unknown) => {
-      dependencies.logger.error({ err: error }, 'cleanup failed');
+    deleteExpiredRows(database, clock.getCurrentTime()).catch((error: unknown) => {
+      logger.error({ err: error }, 'cleanup failed');
     });
   }, CLEANUP_INTERVAL_MS);
   return () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { BUNDLED_MEDIA_DIRECTORY } from './paths.js';
 
-export class ConfigError extends Error {
+class ConfigError extends Error {
   override readonly name = 'ConfigError';
 }
 

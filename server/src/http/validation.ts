@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { ApiError } from './errors.js';
 
 export function readJsonBody(limitBytes: number): RequestHandler {
-  const parseJson = express.json({ limit: limitBytes });
+  const parseJson: RequestHandler = express.json({ limit: limitBytes });
   return (request, response, next) => {
     // express.json enforces the limit too, but reports it only after receiving the whole body.
     const contentLength = Number(request.get('Content-Length'));

@@ -1,5 +1,5 @@
 // The media files on offer, read once from the media directory's manifest.json.
-import { access, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { z } from 'zod';
@@ -23,13 +23,9 @@ export interface MediaCatalog {
   itemsByKey: ReadonlyMap<string, MediaItem>;
 }
 
-/** Rejects if the manifest is invalid or lists a missing file. */
 export async function loadMediaCatalog(directory: string): Promise<MediaCatalog> {
   const manifestJson = await readFile(resolve(directory, 'manifest.json'), 'utf8');
   const manifest = manifestSchema.parse(JSON.parse(manifestJson));
-  for (const { fileName } of Object.values(manifest)) {
-    await access(resolve(directory, fileName));
-  }
   return { directory, itemsByKey: new Map(Object.entries(manifest)) };
 }
 

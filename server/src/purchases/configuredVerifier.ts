@@ -4,11 +4,19 @@ import { readFile } from 'node:fs/promises';
 import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 
 import type { AppStoreConfig, Config } from '../config.js';
 import { createAppStoreVerifier } from './appStoreVerifier.js';
 import { createPlayStoreVerifier } from './playStoreVerifier.js';
-import { APPLICATION_ID, PLATFORMS, type PurchaseVerifier } from './purchaseVerifier.js';
+import {
+  APPLICATION_ID,
+  PLATFORMS,
+  STORE_TIMEOUT_MS,
+  type PurchaseVerifier,
+} from './purchaseVerifier.js';
+
+const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
 export async function createConfiguredVerifier(
   config: Pick<Config, 'appStore' | 'GOOGLE_SERVICE_ACCOUNT_FILE'>,
@@ -52,11 +60,12 @@ async function loadAppStoreVerifier(config: AppStoreConfig): Promise<PurchaseVer
 }
 
 async function loadPlayStoreVerifier(keyFile: string): Promise<PurchaseVerifier> {
-  const googleAuth = new auth.GoogleAuth({
-    keyFile,
+  const serviceAccount = serviceAccountSchema.parse(JSON.parse(await readFile(keyFile, 'utf8')));
+  const authClient = new auth.JWT({
+    email: serviceAccount.client_email,
+    key: serviceAccount.private_key,
     scopes: ['https://www.googleapis.com/auth/androidpublisher'],
+    transporterOptions: { timeout: STORE_TIMEOUT_MS },
   });
-  // Reads the key file, so that a wrong path fails at start-up.
-  await googleAuth.getClient();
-  return createPlayStoreVerifier(androidpublisher({ version: 'v3', auth: googleAuth }));
+  return createPlayStoreVerifier(androidpublisher({ version: 'v3', auth: authClient }));
 }

@@ -8,10 +8,10 @@ export const PRODUCT_IDS = ['pack_artisan_pizza', 'pack_sourdough_breads'] as co
 /** Shorter than the app's 10 s request timeout, so that the app receives the error response. */
 export const STORE_TIMEOUT_MS = 7000;
 
-export type Platform = (typeof PLATFORMS)[number];
+type Platform = (typeof PLATFORMS)[number];
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
-export interface PurchaseProof {
+interface PurchaseProof {
   platform: Platform;
   token: string;
   productId: ProductId;
