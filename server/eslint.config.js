@@ -28,6 +28,11 @@ export default defineConfig([
       'no-restricted-imports': ['error', { patterns: ['**/dev/*', '**/test/*'] }],
     },
   },
+  {
+    // Vitest reads a fixture's dependencies from its destructured parameter, even an empty one.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['dev/*.mjs'], languageOptions: { globals: globals.node } },
   { files: ['public/**/*.js'], languageOptions: { globals: globals.browser } },
 ]);
