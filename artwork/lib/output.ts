@@ -49,7 +49,7 @@ export async function writeVideo(outputPath: string, video: Video): Promise<void
     // Explicit colour tags keep the video's background equal to the app's on every decoder.
     ['-vf', 'scale=out_color_matrix=bt709:flags=accurate_rnd,format=yuv420p'],
     ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
-    ['-c:v', 'libx264', '-preset', 'slow', '-tune', 'animation', '-crf', '29', '-level', '4.0'],
+    ['-c:v', 'libx264', '-preset', 'slow', '-tune', 'animation', '-crf', '30', '-level', '4.0'],
     ['-an', '-movflags', '+faststart', outputPath],
   ].flat();
   const ffmpeg = spawn('ffmpeg', ffmpegArguments, { stdio: ['pipe', 'inherit', 'inherit'] });

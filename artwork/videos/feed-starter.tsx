@@ -89,10 +89,10 @@ const CUP_PATH = 'M0 0H128V108Q128 128 108 128H38Q18 128 18 108V26Z';
 /** A hand pouring from a cup whose spout is above the jar's mouth. */
 function PouringCup({ progress, color }: SceneProps & { color: string }): ReactElement {
   const angleDeg = animateNumber(progress, [
-    [0.08, 0],
-    [0.26, -36],
+    [0.02, 0],
+    [0.26, -42],
     [0.74, -62],
-    [0.92, 0],
+    [0.98, 0],
   ]);
   const offset = 1 - pulseBetween(progress, -0.05, 1.05, 0.3);
   const surfaceY = animateNumber(progress, [
@@ -103,7 +103,7 @@ function PouringCup({ progress, color }: SceneProps & { color: string }): ReactE
     [0.92, 110],
   ]);
   return (
-    <Group x={-6 + 190 * offset} y={-312 - 64 * easeBetween(offset, 0, 0.35)} angleDeg={angleDeg}>
+    <Group x={-6 + 190 * offset} y={-312 - 76 * Math.sqrt(offset)} angleDeg={angleDeg}>
       <path d="M126 26h22q20 0 20 22v20q0 22-20 22h-22" strokeWidth={20} />
       <path
         d="M126 26h22q20 0 20 22v20q0 22-20 22h-22"

@@ -20,10 +20,7 @@ function Ball({ radius, isSeamUp = false }: { radius: number; isSeamUp?: boolean
   return (
     <Dough outline={createBlob(radius, radius, Math.max(0, radius - 100) * 0.0006)}>
       {isSeamUp ? (
-        <path
-          d="M-58-34Q-38-8-20-4H20Q38-8 58-34M-20-4Q-42 4-54 28M20-4Q42 4 54 28M-8-13V5M8-13V5"
-          stroke={colors.crustShade}
-        />
+        <path d="M-76-34Q-24 22 74-14M-8-4Q-30 30-6 70" stroke={colors.crustShade} />
       ) : (
         <g>
           <Bubbles count={5} radiusX={radius * 0.55} radiusY={radius * 0.55} />

@@ -236,12 +236,12 @@ function RepeatScene({ progress }: SceneProps): ReactElement {
           opacity={arrowOpacity}
         />
       </Group>
-      <Group x={-236} y={-205}>
+      <Group x={-256} y={-224} scale={0.8}>
         <BowlDiagram
           quarterTurns={cycleIndex + turn}
           foldCount={cycleIndex + 1 + easeBetween(phase, 2.4, 3)}
         />
-        <Badge x={0} y={115}>{`Side ${cycleIndex + 2}`}</Badge>
+        <Badge x={0} y={120} size={31}>{`Side ${cycleIndex + 2}`}</Badge>
       </Group>
     </g>
   );
