@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import lessons from '../../src/data/lessons.json';
+import type lessons from '../../src/data/lessons.json';
 
 export type Lesson = (typeof lessons)[number];
 

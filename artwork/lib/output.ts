@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
+
 import type { ReactElement } from 'react';
 
 import { createRasterizer } from './rasterize';
