@@ -1,12 +1,30 @@
 // The recipe model. Weights are grams, temperatures °C and timestamps epoch milliseconds.
+import { MAX_NAME_LENGTH } from './limits';
+import { sumBy } from './math';
 
 export const CATEGORIES = ['bread', 'sourdough', 'pizza', 'pastry', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export const INGREDIENT_ROLES = ['flour', 'water', 'salt', 'starter', 'preferment', 'other'] as const;
+export const INGREDIENT_ROLES = [
+  'flour',
+  'water',
+  'salt',
+  'starter',
+  'preferment',
+  'other',
+] as const;
 export type IngredientRole = (typeof INGREDIENT_ROLES)[number];
 
-export const STAGE_KINDS = ['preferment', 'mix', 'bulk', 'shape', 'proof', 'coldProof', 'bake', 'other'] as const;
+export const STAGE_KINDS = [
+  'preferment',
+  'mix',
+  'bulk',
+  'shape',
+  'proof',
+  'coldProof',
+  'bake',
+  'other',
+] as const;
 export type StageKind = (typeof STAGE_KINDS)[number];
 
 export interface Ingredient {
@@ -82,7 +100,14 @@ export function isProofStage(kind: StageKind): boolean {
 }
 
 export function getTotalDurationMin(stages: readonly Pick<Stage, 'durationMin'>[]): number {
-  return stages.reduce((total, stage) => total + stage.durationMin, 0);
+  return sumBy(stages, (stage) => stage.durationMin);
+}
+
+/** Returns the stage at which rows without a `stageId` are weighed. */
+export function findDefaultStage<Item extends Pick<Stage, 'kind'>>(
+  stages: readonly Item[],
+): Item | undefined {
+  return stages.find((stage) => stage.kind !== 'preferment') ?? stages[0];
 }
 
 /** Returns the rows weighed at `stageId`, including unassigned rows at the default stage. */
@@ -90,17 +115,23 @@ export function getStageIngredients(
   { ingredients, stages }: Pick<RecipeContent, 'ingredients' | 'stages'>,
   stageId: string,
 ): Ingredient[] {
-  const defaultStage = stages.find((stage) => stage.kind !== 'preferment') ?? stages[0];
+  const defaultStage = findDefaultStage(stages);
   return ingredients.filter((ingredient) => {
     const assignedStage = stages.find((stage) => stage.id === ingredient.stageId);
     return (assignedStage ?? defaultStage)?.id === stageId;
   });
 }
 
-/** Returns the first id of the form `prefix-N` that no row uses. */
-export function createRowId(prefix: 'ingredient' | 'stage', rows: readonly { id: string }[]): string {
-  const usedIds = new Set(rows.map((row) => row.id));
-  let suffix = rows.length + 1;
-  while (usedIds.has(`${prefix}-${suffix}`)) suffix += 1;
-  return `${prefix}-${suffix}`;
+/** Shortens `name` where necessary, so that the result fits MAX_NAME_LENGTH. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const prefix = name.slice(0, MAX_NAME_LENGTH - suffix.length - 1);
+  // A trailing high surrogate is the first half of a truncated emoji.
+  return `${prefix.replace(/[\uD800-\uDBFF]$/, '').trimEnd()} ${suffix}`;
+}
+
+/** Drops the id, timestamps and any other property that is not part of RecipeContent. */
+export function getRecipeContent(recipe: RecipeContent): RecipeContent {
+  const { name, category, yieldNote, doughTempC, equipment, sourcePackId, ingredients, stages } =
+    recipe;
+  return { name, category, yieldNote, doughTempC, equipment, sourcePackId, ingredients, stages };
 }
