@@ -1,0 +1,13 @@
+import { sql } from 'drizzle-orm';
+
+import type { Transaction } from '../database';
+
+/** Empties every table. The names come from SQLite, so a new table cannot be missed. */
+export async function deleteAllRows(tx: Transaction): Promise<void> {
+  const tables = await tx.values<[string]>(
+    sql`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`,
+  );
+  for (const [tableName] of tables) {
+    await tx.run(sql`DELETE FROM ${sql.identifier(tableName)}`);
+  }
+}
