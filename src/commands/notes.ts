@@ -1,0 +1,28 @@
+import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
+import { deleteNoteRow, upsertNotes } from '@/db/repositories/notes';
+import { findRecipe } from '@/db/repositories/recipes';
+import type { Note } from '@/lib/recipe';
+
+import { requireRecord } from './commandError';
+import { commitChange } from './commitChange';
+import type { Services } from './services';
+
+type NoteInput = Pick<Note, 'recipeId' | 'text' | 'ambientTempC'> & Partial<Note>;
+
+/** Creates a note when `input` has no id; otherwise updates or restores it. Returns its id. */
+export function saveNote(services: Services, input: NoteInput): Promise<string> {
+  return commitChange(services, async (tx, now) => {
+    requireRecord(await findRecipe(tx, input.recipeId), input.recipeId);
+    const { id = services.createId(), createdAt = now } = input;
+    await upsertNotes(tx, [{ ...input, id, createdAt, updatedAt: now }]);
+    await clearDeletion(tx, id);
+    return id;
+  });
+}
+
+export function deleteNote(services: Services, id: string): Promise<void> {
+  return commitChange(services, async (tx, now) => {
+    await deleteNoteRow(tx, id);
+    await recordDeletion(tx, id, now);
+  });
+}

@@ -1,0 +1,37 @@
+import { deleteBakeHistory } from '@/db/repositories/bakes';
+import { recordDeletion } from '@/db/repositories/deletedRecords';
+import { deleteRecipeRow, findRecipe, upsertRecipes } from '@/db/repositories/recipes';
+import { getRecipeContent, type RecipeContent } from '@/lib/recipe';
+
+import { requireRecord } from './commandError';
+import { commitChange } from './commitChange';
+import type { Services } from './services';
+
+/** Returns the new recipe's id. */
+export function createRecipe(services: Services, content: RecipeContent): Promise<string> {
+  return commitChange(services, async (tx, now) => {
+    const id = services.createId();
+    await upsertRecipes(tx, [{ ...getRecipeContent(content), id, createdAt: now, updatedAt: now }]);
+    return id;
+  });
+}
+
+export function updateRecipe(
+  services: Services,
+  id: string,
+  content: RecipeContent,
+): Promise<void> {
+  return commitChange(services, async (tx, now) => {
+    const { createdAt } = requireRecord(await findRecipe(tx, id), id);
+    await upsertRecipes(tx, [{ ...getRecipeContent(content), id, createdAt, updatedAt: now }]);
+  });
+}
+
+/** Also deletes the recipe's notes and history. An unfinished bake continues from its snapshot. */
+export function deleteRecipe(services: Services, id: string): Promise<void> {
+  return commitChange(services, async (tx, now) => {
+    await deleteBakeHistory(tx, id);
+    await deleteRecipeRow(tx, id);
+    await recordDeletion(tx, id, now);
+  });
+}
