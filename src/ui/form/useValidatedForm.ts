@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import type { z } from 'zod';
+
+import type { Formatter } from '@/i18n/formatter';
+import { useFormatter } from '@/i18n/FormatterProvider';
+
+/**
+ * A form whose schema turns typed text into stored values. A field is validated once the baker
+ * leaves it. Read live state with `useWatch` and `useFormState`, which work with React Compiler.
+ */
+export function useValidatedForm<Values extends FieldValues, Output>(
+  createSchema: (formatter: Formatter) => z.ZodType<Output, Values>,
+  defaultValues: DefaultValues<NoInfer<Values>>,
+): UseFormReturn<Values, unknown, Output> {
+  const formatter = useFormatter();
+  const resolver = useMemo(() => zodResolver(createSchema(formatter)), [createSchema, formatter]);
+  const form = useForm<Values, unknown, Output>({ resolver, defaultValues, mode: 'onTouched' });
+  const { subscribe, trigger } = form;
+  const { isSubmitted } = useFormState({ control: form.control });
+
+  // One field can resolve the error of another, so after a submit each change validates them all.
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === 'change') void trigger();
+      },
+    });
+  }, [isSubmitted, subscribe, trigger]);
+
+  return form;
+}

@@ -1,0 +1,55 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme/tokens';
+
+import { FLOATING_BUTTON_SIZE } from '../IconButton';
+import { ScreenFrame } from './ScreenFrame';
+
+interface ListScreenProps<Item> extends FlashListProps<Item> {
+  header: ReactNode;
+  floatingButton?: ReactNode;
+  /** The list returns to its top when this changes, for example with the search text. */
+  scrollResetKey?: string;
+}
+
+function ItemSeparator(): ReactNode {
+  return <View style={{ height: spacing.betweenCards }} />;
+}
+
+/** A screen whose content is one virtualized list. */
+export function ListScreen<Item>({
+  header,
+  floatingButton,
+  scrollResetKey,
+  ...props
+}: ListScreenProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [scrollResetKey]);
+
+  return (
+    <ScreenFrame header={header}>
+      <FlashList
+        ref={listRef}
+        ItemSeparatorComponent={ItemSeparator}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // An item that moves to the top of the list must be visible there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.screenMargin,
+          paddingTop: spacing.xs,
+          paddingBottom: spacing.xl + (floatingButton ? FLOATING_BUTTON_SIZE : insets.bottom),
+        }}
+        {...props}
+      />
+      {floatingButton}
+    </ScreenFrame>
+  );
+}
