@@ -1,0 +1,1 @@
+export { StageOverviewSheet as default } from '@/features/bake/StageOverviewSheet';

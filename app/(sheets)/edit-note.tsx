@@ -1,0 +1,1 @@
+export { EditNoteSheet as default } from '@/features/recipeDetail/NoteSheet';

@@ -1,0 +1,1 @@
+export { NewNoteSheet as default } from '@/features/recipeDetail/NoteSheet';

@@ -1,0 +1,1 @@
+export { QuickTimerSheet as default } from '@/features/timers/QuickTimerSheet';

@@ -1,0 +1,1 @@
+export { RemainingTimeSheet as default } from '@/features/timers/RemainingTimeSheet';

@@ -1,0 +1,1 @@
+export { GuidedBakeScreen as default } from '@/features/bake/GuidedBakeScreen';

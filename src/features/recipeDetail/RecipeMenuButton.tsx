@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { createRecipe, deleteRecipe } from '@/commands/recipes';
+import { t } from '@/i18n/i18n';
+import { appendNameSuffix, type Recipe } from '@/lib/recipe';
+import { useRunCommand } from '@/state/useRunCommand';
+import { IconButton } from '@/ui/IconButton';
+import { useOverlay } from '@/ui/overlay/useOverlay';
+import { goBack } from '@/ui/screen/goBack';
+
+interface RecipeMenuButtonProps {
+  recipe: Recipe;
+  scaleFactor: number;
+  activeBakeCount: number;
+}
+
+export function RecipeMenuButton({ recipe, activeBakeCount }: RecipeMenuButtonProps): ReactNode {
+  const runCommand = useRunCommand();
+  const { showDialog, showMenu, showToast } = useOverlay();
+
+  async function handleDuplicate(): Promise<void> {
+    const { value: copyId } = await runCommand(createRecipe, {
+      ...recipe,
+      name: appendNameSuffix(recipe.name, t('recipes.copySuffix')),
+    });
+    if (copyId === undefined) return;
+    router.push(`/recipes/${copyId}`);
+    showToast({ icon: 'copy', message: t('recipes.duplicated') });
+  }
+
+  async function handleDelete(): Promise<void> {
+    const { isSuccess } = await runCommand(deleteRecipe, recipe.id);
+    if (!isSuccess) return;
+    goBack();
+    showToast({ message: t('recipes.delete.done') });
+  }
+
+  function confirmDelete(): void {
+    const sentences = [t('recipes.delete.message', { name: recipe.name })];
+    if (activeBakeCount > 0)
+      sentences.push(t('recipes.delete.activeBakes', { count: activeBakeCount }));
+    showDialog({
+      title: t('recipes.delete.title'),
+      message: sentences.join(' '),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: handleDelete,
+    });
+  }
+
+  function handlePress(): void {
+    showMenu({
+      title: recipe.name,
+      items: [
+        {
+          icon: 'document-text-outline',
+          label: t('recipes.notes.add'),
+          onPress: () => router.push({ pathname: '/new-note', params: { recipeId: recipe.id } }),
+        },
+        { icon: 'copy-outline', label: t('recipes.actions.duplicate'), onPress: handleDuplicate },
+        {
+          icon: 'trash-outline',
+          label: t('recipes.actions.delete'),
+          isDestructive: true,
+          onPress: confirmDelete,
+        },
+      ],
+    });
+  }
+
+  return <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={handlePress} />;
+}

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+
+import { createRecipe, updateRecipe } from '@/commands/recipes';
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { CATEGORIES, type RecipeContent } from '@/lib/recipe';
+import { useRunCommand } from '@/state/useRunCommand';
+import { FieldRow } from '@/ui/form/FieldRow';
+import { FormChipGroup, FormNumberField, FormTextField } from '@/ui/form/FormFields';
+import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { useValidatedForm } from '@/ui/form/useValidatedForm';
+import { useOverlay } from '@/ui/overlay/useOverlay';
+import { goBack } from '@/ui/screen/goBack';
+import { StackHeader } from '@/ui/screen/Header';
+import { Screen } from '@/ui/screen/Screen';
+import { Section } from '@/ui/Section';
+
+import { EditorFooter } from './EditorFooter';
+import { createRecipeValues, type RecipeDraft } from './form/formValues';
+import { createRecipeSchema } from './form/recipeSchema';
+import { FormulaPreviewProvider } from './FormulaPreview';
+import { IngredientsSection } from './ingredients/IngredientsSection';
+import { StagesSection } from './stages/StagesSection';
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: t(`recipes.categories.${value}`),
+}));
+
+interface RecipeEditorProps {
+  draft: RecipeDraft;
+  /** The recipe to update. Without it, saving creates a recipe and opens it. */
+  recipeId?: string;
+}
+
+export function RecipeEditor({ draft, recipeId }: RecipeEditorProps): ReactNode {
+  const formatter = useFormatter();
+  const runCommand = useRunCommand();
+  const { showToast } = useOverlay();
+  const [initialValues] = useState(() => createRecipeValues(formatter, draft));
+  const form = useValidatedForm(createRecipeSchema, initialValues);
+  const { control, handleSubmit } = form;
+  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+
+  async function handleCreate(content: RecipeContent): Promise<void> {
+    const { value: newId } = await runCommand(createRecipe, content);
+    if (newId === undefined) return;
+    markSaved();
+    router.replace(`/recipes/${newId}`);
+  }
+
+  async function handleUpdate(id: string, content: RecipeContent): Promise<void> {
+    const { isSuccess } = await runCommand(updateRecipe, id, content);
+    if (!isSuccess) return;
+    markSaved();
+    goBack();
+  }
+
+  const handleSave = handleSubmit(
+    (content) => (recipeId === undefined ? handleCreate(content) : handleUpdate(recipeId, content)),
+    () => showToast({ icon: 'alert-circle', message: t('editor.errors.summary') }),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormulaPreviewProvider>
+        <Screen
+          header={
+            recipeId === undefined ? (
+              <StackHeader backIcon="close" title={t('editor.new')} />
+            ) : (
+              <StackHeader backIcon="close" overline={t('editor.edit')} title={draft.name} />
+            )
+          }
+          footer={<EditorFooter onSave={handleSave} />}
+        >
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('editor.name')}
+            placeholder={t('editor.namePlaceholder')}
+          />
+          <FormChipGroup
+            control={control}
+            name="category"
+            label={t('recipes.category')}
+            layout="scroll"
+            options={CATEGORY_OPTIONS}
+          />
+          <IngredientsSection />
+          <StagesSection />
+          <Section title={t('editor.details')}>
+            <FieldRow>
+              <FormTextField
+                control={control}
+                name="yieldNote"
+                label={t('editor.yield')}
+                placeholder={t('editor.yieldPlaceholder')}
+              />
+              <FormNumberField
+                control={control}
+                name="doughTempC"
+                quantity="temperature"
+                label={t('editor.doughTemp')}
+              />
+            </FieldRow>
+            <FormTextField
+              control={control}
+              name="equipment"
+              label={t('editor.equipment')}
+              placeholder={t('editor.equipmentPlaceholder')}
+            />
+          </Section>
+        </Screen>
+      </FormulaPreviewProvider>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,133 @@
+import { type ReactNode, useState } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { suggestCatalogEntries } from '@/lib/ingredientCatalog';
+import { spacing } from '@/theme/tokens';
+import { Chip } from '@/ui/Chip';
+import { FieldError } from '@/ui/form/FieldError';
+import { TextField } from '@/ui/form/TextField';
+import { IconButton } from '@/ui/IconButton';
+import { Column, Row } from '@/ui/Layout';
+import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
+
+import { getCatalogDefaults, hasCatalogDefaults } from '../form/catalogDefaults';
+import { type EntryMode, useRecipeForm } from '../form/formValues';
+import { IngredientAmount } from './IngredientAmount';
+import { IngredientDetails } from './IngredientDetails';
+import { IngredientSummary } from './IngredientSummary';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+interface IngredientRowProps {
+  index: number;
+  entryMode: EntryMode;
+  onMenuPress: (index: number, name: string) => void;
+}
+
+export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowProps): ReactNode {
+  const formatter = useFormatter();
+  const isCompact = useIsCompactLayout();
+  const { control, getValues, setValue, setFocus } = useRecipeForm();
+  const path = `ingredients.${index}` as const;
+  const {
+    field: { ref, value: name, onChange, onBlur },
+  } = useController({ control, name: `${path}.name` });
+  const errors = useFormState({ control }).errors.ingredients?.[index];
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (!isExpanded && (errors?.hydration || errors?.waterContent)) setIsExpanded(true);
+  const displayName = name.trim() || t('editor.unnamedIngredient', { position: index + 1 });
+  const suggestions = isSuggesting ? suggestCatalogEntries(name, MAX_SUGGESTION_COUNT) : [];
+
+  function handleNameChange(newName: string): void {
+    if (hasCatalogDefaults(formatter, getValues(path))) {
+      const { role, hydration, waterContent } = getCatalogDefaults(formatter, newName);
+      setValue(`${path}.role`, role);
+      setValue(`${path}.hydration`, hydration);
+      setValue(`${path}.waterContent`, waterContent);
+    }
+    onChange(newName);
+    setIsSuggesting(true);
+  }
+
+  function focusAmount(): void {
+    setIsSuggesting(false);
+    setFocus(`${path}.${entryMode}`);
+  }
+
+  function handleSuggestionPress(suggestedName: string): void {
+    handleNameChange(suggestedName);
+    focusAmount();
+  }
+
+  const nameField = (
+    <TextField
+      ref={ref}
+      isInline
+      isBorderless
+      label={t('editor.ingredientName', { position: index + 1 })}
+      placeholder={t('editor.ingredientPlaceholder')}
+      value={name}
+      error={errors?.name?.message}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onChangeText={handleNameChange}
+      onSubmitEditing={focusAmount}
+      onBlur={onBlur}
+    />
+  );
+
+  return (
+    <Column gap="sm" style={styles.row}>
+      {isCompact && nameField}
+      <Row style={styles.controls}>
+        <Column flex={1} style={styles.description}>
+          {!isCompact && nameField}
+          <IngredientSummary
+            index={index}
+            name={displayName}
+            entryMode={entryMode}
+            isExpanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </Column>
+        <IngredientAmount
+          index={index}
+          name={displayName}
+          entryMode={entryMode}
+          onFocus={() => setIsSuggesting(false)}
+        />
+        <IconButton
+          variant="plain"
+          icon="ellipsis-vertical"
+          label={t('editor.row.menu', { name: displayName })}
+          onPress={() => onMenuPress(index, displayName)}
+        />
+      </Row>
+      {suggestions.length > 0 && (
+        <Row isWrapping>
+          {suggestions.map((entry) => (
+            <Chip
+              key={entry.name}
+              label={entry.name}
+              onPress={() => handleSuggestionPress(entry.name)}
+            />
+          ))}
+        </Row>
+      )}
+      <FieldError message={errors?.name?.message} />
+      <FieldError message={errors?.[entryMode]?.message} />
+      {isExpanded && <IngredientDetails index={index} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  controls: { gap: 0, marginRight: -spacing.betweenCards },
+  description: { marginRight: spacing.sm },
+});

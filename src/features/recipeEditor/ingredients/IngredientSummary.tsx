@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
+import { calculateBakersPct, DEFAULT_HYDRATION_PCT } from '@/lib/formula';
+import { hasOwnHydration } from '@/lib/recipe';
+import { spacing } from '@/theme/tokens';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import type { EntryMode } from '../form/formValues';
+import { useFormulaPreview } from '../FormulaPreview';
+
+/** The role and the amount that is not being typed: "Starter at 100% · 20%". */
+function useSummaryText(index: number, entryMode: EntryMode): string {
+  const { formatPercent, formatWeight } = useFormatter();
+  const { ingredients, formula } = useFormulaPreview();
+  const ingredient = ingredients[index];
+  if (!ingredient) return '';
+
+  const { role, grams, hydrationPct = DEFAULT_HYDRATION_PCT, isExcludedFromDough } = ingredient;
+  const roleName = t(isExcludedFromDough ? 'editor.excludedShort' : `editor.roles.${role}`);
+  const bakersPct = calculateBakersPct(grams, formula.totalFlourGrams);
+  const otherAmount =
+    entryMode === 'percent'
+      ? formatWeight(grams)
+      : bakersPct !== undefined && formatPercent(bakersPct);
+  return joinDetails(
+    hasOwnHydration(role)
+      ? t('editor.roleAtHydration', { role: roleName, pct: formatPercent(hydrationPct) })
+      : roleName,
+    grams > 0 && otherAmount,
+  );
+}
+
+interface IngredientSummaryProps {
+  index: number;
+  name: string;
+  entryMode: EntryMode;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+/** The line under an ingredient's name, which opens its details. */
+export function IngredientSummary({
+  index,
+  name,
+  entryMode,
+  isExpanded,
+  onPress,
+}: IngredientSummaryProps): ReactNode {
+  const summary = useSummaryText(index, entryMode);
+  return (
+    <Touchable
+      aria-label={t('editor.ingredientDetails', { name, summary })}
+      aria-expanded={isExpanded}
+      isRepeatable
+      hitSlop={{ top: spacing.xs, bottom: spacing.screenMargin }}
+      onPress={onPress}
+      style={styles.summary}
+    >
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {summary}
+      </Text>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 24 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IllustratedCard } from '@/components/IllustratedCard';
+import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { formatApproximateDuration } from '@/i18n/durations';
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useCurrentMinute } from '@/state/clock';
+import type { RecipeSummary } from '@/state/recipes';
+import { Badge } from '@/ui/Badge';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+
+export function RecipeCard({ summary }: { summary: RecipeSummary }): ReactNode {
+  const { locale, formatPastDay, formatPercent } = useFormatter();
+  const now = useCurrentMinute();
+  const { id, name, category, hydrationPct, totalDurationMin, averageRating, lastBakedAt } =
+    summary;
+
+  return (
+    <IllustratedCard
+      illustration={CATEGORY_ILLUSTRATIONS[category]}
+      title={name}
+      subtitle={joinDetails(
+        t(`recipes.categories.${category}`),
+        hydrationPct !== undefined && hydrationPct > 0 && formatPercent(Math.round(hydrationPct)),
+        totalDurationMin > 0 && formatApproximateDuration(totalDurationMin),
+      )}
+      onPress={() => router.push(`/recipes/${id}`)}
+    >
+      <Row isWrapping>
+        {averageRating !== undefined && (
+          <Badge
+            tone="accent"
+            icon="star"
+            label={averageRating.toFixed(1).replace('.', locale.decimalSeparator)}
+          />
+        )}
+        <Text variant="caption" color="textSecondary">
+          {lastBakedAt === undefined
+            ? t('recipes.notBaked')
+            : t('recipes.baked', { day: formatPastDay(lastBakedAt, now) })}
+        </Text>
+      </Row>
+    </IllustratedCard>
+  );
+}

@@ -1,0 +1,96 @@
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { CATEGORIES, type Category } from '@/lib/recipe';
+import { type RecipeSummary, useRecipeSearch } from '@/state/recipes';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { EmptyState } from '@/ui/EmptyState';
+import { SearchField } from '@/ui/form/SearchField';
+import { TabHeader } from '@/ui/screen/Header';
+import { ListScreen } from '@/ui/screen/ListScreen';
+import { Screen } from '@/ui/screen/Screen';
+
+import { AddRecipeButton } from './AddRecipeButton';
+import { EmptyRecipeBook } from './EmptyRecipeBook';
+import { RecipeCard } from './RecipeCard';
+
+const PAGE_SIZE = 40;
+
+const CATEGORY_OPTIONS = [
+  { value: undefined, label: t('recipes.allCategories') },
+  ...CATEGORIES.map((value) => ({ value, label: t(`recipes.categories.${value}`) })),
+];
+
+function renderRecipe({ item }: { item: RecipeSummary }): ReactElement {
+  return <RecipeCard summary={item} />;
+}
+
+export function RecipeListScreen(): ReactNode {
+  const { formatNumber } = useFormatter();
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<Category>();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useRecipeSearch({ query: useDeferredValue(searchText), category }, limit);
+
+  const count = query.data?.totalCount ?? 0;
+  const overline =
+    count === 0
+      ? t('recipes.emptyOverline')
+      : t('recipes.count', { count, formattedCount: formatNumber(count) });
+  const header = <TabHeader title={t('recipes.title')} overline={overline} />;
+
+  function handleClearFilter(): void {
+    setSearchText('');
+    setCategory(undefined);
+  }
+
+  return (
+    <QueryBoundary query={query} header={header}>
+      {({ summaries, totalCount }) =>
+        totalCount === 0 ? (
+          <Screen header={header}>
+            <EmptyRecipeBook />
+          </Screen>
+        ) : (
+          <ListScreen
+            header={
+              <>
+                {header}
+                <SearchField
+                  label={t('recipes.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                />
+                <ChipGroup
+                  label={t('recipes.category')}
+                  layout="scroll"
+                  options={CATEGORY_OPTIONS}
+                  value={category}
+                  onChange={setCategory}
+                />
+              </>
+            }
+            floatingButton={<AddRecipeButton />}
+            data={summaries}
+            keyExtractor={(summary) => summary.id}
+            renderItem={renderRecipe}
+            scrollResetKey={`${category}:${searchText}`}
+            onEndReached={() => setLimit(summaries.length < limit ? limit : 2 * limit)}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="baguette"
+                title={t('recipes.noMatch.title')}
+                message={t('recipes.noMatch.message')}
+              >
+                <Button label={t('recipes.noMatch.action')} onPress={handleClearFilter} />
+              </EmptyState>
+            }
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+}

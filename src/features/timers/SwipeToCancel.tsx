@@ -1,0 +1,66 @@
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useConfirmCancel } from '@/components/timer/useConfirmCancel';
+import { t } from '@/i18n/i18n';
+import type { TimerEntry } from '@/lib/timerList';
+import { createThemedStyles } from '@/theme/ThemeProvider';
+import { radius, spacing } from '@/theme/tokens';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+/** Swiping left asks to cancel the entry. The entry's own screen has a button for the same. */
+export function SwipeToCancel({
+  entry,
+  children,
+}: PropsWithChildren<{ entry: TimerEntry }>): ReactNode {
+  const styles = useStyles();
+  const confirmCancel = useConfirmCancel();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isDragging, setIsDragging] = useState(false);
+
+  function handleOpen(): void {
+    swipeableRef.current?.close();
+    confirmCancel(entry);
+  }
+
+  function renderAction(): ReactNode {
+    return (
+      <View aria-hidden style={styles.action}>
+        <Icon name="close-circle-outline" size={26} color="onDanger" />
+        <Text variant="captionBold" color="onDanger">
+          {t('common.cancel')}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
+      onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => setIsDragging(false)}
+      overshootRight={false}
+      containerStyle={styles.container}
+    >
+      {/* Releasing a drag must not also press the card. */}
+      <View style={{ pointerEvents: isDragging ? 'none' : 'auto' }}>{children}</View>
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The cards' shadows extend beyond their bounds.
+  container: { overflow: 'visible' },
+  action: {
+    width: 96,
+    marginLeft: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.danger,
+  },
+}));
