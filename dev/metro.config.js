@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const productionConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = [...config.resolver.blockList, /[\\/]server[\\/]node_modules[\\/]/];
+// SQLite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+
+module.exports = config;
