@@ -1,103 +1,92 @@
-// The page that every PDF shares. It uses system fonts and little ink.
+// The page and the table that every PDF shares.
 import { t } from '@/i18n/i18n';
 import { type Html, html } from '@/lib/html';
-import { lightColors } from '@/theme/theme';
 
-const { text, textSecondary, divider, accent } = lightColors;
+import { PRINT_STYLES } from './printStyles';
 
-const STYLES = html`<style>
-  @page {
-    margin: 40pt;
-  }
-  body {
-    margin: 0;
-    color: ${text};
-    font:
-      11pt/1.4 system-ui,
-      -apple-system,
-      Roboto,
-      sans-serif;
-    overflow-wrap: anywhere;
-  }
-  header {
-    padding-bottom: 8pt;
-    border-bottom: 4pt solid ${accent};
-  }
-  h1 {
-    margin: 0;
-    font-size: 24pt;
-    line-height: 1.15;
-  }
-  h2 {
-    margin: 18pt 0 6pt;
-    font-size: 15pt;
-    break-after: avoid;
-  }
-  h3 {
-    margin: 10pt 0 2pt;
-    font-size: 11pt;
-    break-after: avoid;
-  }
-  p {
-    margin: 3pt 0;
-  }
-  table {
-    width: 100%;
-    border-collapse: collapse;
-    break-inside: avoid;
-  }
-  th,
-  td {
-    padding: 4pt 0;
-    border-bottom: 0.75pt solid ${divider};
-    text-align: left;
-  }
-  th {
-    border-bottom: 1.5pt solid ${text};
-    font-size: 9pt;
-    letter-spacing: 0.06em;
-    text-transform: uppercase;
-  }
-  footer {
-    margin-top: 20pt;
-    font-size: 9pt;
-  }
-  .number {
-    padding-left: 14pt;
-    text-align: right;
-    white-space: nowrap;
-    font-variant-numeric: tabular-nums;
-  }
-  .secondary {
-    color: ${textSecondary};
-  }
-  .multiline {
-    white-space: pre-line;
-  }
-  .unbroken {
-    break-inside: avoid;
-  }
-</style>`;
+export interface PrintRow {
+  name: string;
+  description?: string;
+  /** One for each number column. The last is printed large. */
+  values: string[];
+}
+
+interface PrintTable {
+  title: string;
+  valueLabels: string[];
+  rows: PrintRow[];
+  totalValues?: string[];
+}
+
+interface PrintStat {
+  label: string;
+  value: string;
+}
 
 interface PrintDocument {
   title: string;
   subtitle: string;
+  /** A `false` entry is omitted. */
+  stats: (PrintStat | false)[];
   body: Html;
 }
 
-export function renderPrintDocument({ title, subtitle, body }: PrintDocument): string {
+function renderValues(values: string[]): Html[] {
+  return values.map((value) => html`<td class="number">${value}</td>`);
+}
+
+function renderRow({ name, description, values }: PrintRow): Html {
+  return html`<tr>
+    <td class="checkbox"></td>
+    <td>${name}${description && html`<div class="caption">${description}</div>`}</td>
+    ${renderValues(values)}
+  </tr>`;
+}
+
+/** Each row has a box to tick. A table without rows renders nothing. */
+export function renderPrintTable({ title, valueLabels, rows, totalValues }: PrintTable): Html {
+  if (rows.length === 0) return html``;
+  const totalRow =
+    totalValues &&
+    html`<tr class="total">
+      <td colspan="2">${t('production.print.total')}</td>
+      ${renderValues(totalValues)}
+    </tr>`;
+
+  return html`<table>
+    <thead>
+      <tr>
+        <th colspan="2">${title}</th>
+        ${valueLabels.map((label) => html`<th class="number">${label}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(renderRow)} ${totalRow}
+    </tbody>
+  </table>`;
+}
+
+function renderStat({ label, value }: PrintStat): Html {
+  return html`<div>
+    <dt class="secondary">${label}</dt>
+    <dd>${value}</dd>
+  </div>`;
+}
+
+export function renderPrintDocument({ title, subtitle, stats, body }: PrintDocument): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${STYLES}
+        ${PRINT_STYLES}
       </head>
       <body>
         <header>
           <h1>${title}</h1>
           <p class="secondary">${subtitle}</p>
+          <dl>${stats.filter((stat) => stat !== false).map(renderStat)}</dl>
         </header>
         ${body}
         <footer class="secondary">${t('common.printFooter')}</footer>
