@@ -4,6 +4,7 @@ import type { Services } from '@/commands/services';
 import { createDatabase } from '@/db/database';
 import { openExpoSqliteConnection } from '@/db/expoSqliteConnection';
 import { createApi } from '@/services/api/api';
+import { createExpoIapBilling } from '@/services/billing/expoIapBilling';
 import { createDeviceDocuments } from '@/services/documents';
 import { createFileMediaCache } from '@/services/mediaCache';
 import { createNotifeeNotifier } from '@/services/notifier/notifeeNotifier';
@@ -15,6 +16,7 @@ export function createDeviceServices(serverUrl: string): Services {
     database: createDatabase(openExpoSqliteConnection),
     notifier: createNotifeeNotifier(),
     api: createApi(serverUrl),
+    billing: createExpoIapBilling(),
     tokenStore: createSecureTokenStore(),
     mediaCache: createFileMediaCache(),
     documents: createDeviceDocuments(),

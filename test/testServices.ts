@@ -4,6 +4,7 @@ import { applyNotificationAction } from '@/commands/alerts';
 import { createDatabase } from '@/db/database';
 import { createApi } from '@/services/api/api';
 
+import { createStandInBilling } from '../dev/billing/standInBilling';
 import { createFakeDocuments } from './fakes/fakeDocuments';
 import { createFakeMediaCache } from './fakes/fakeMediaCache';
 import { createFakeNotifier } from './fakes/fakeNotifier';
@@ -26,6 +27,7 @@ export function createTestServices({
     database: createDatabase(async () => connection),
     notifier: createFakeNotifier(),
     api: createApi(TEST_SERVER_URL, fetch),
+    billing: createStandInBilling(),
     tokenStore: createFakeTokenStore(),
     mediaCache: createFakeMediaCache(),
     documents: createFakeDocuments(),

@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { createApi } from '@/services/api/api';
 
+import { createBillingControls } from '../billing/billingControls';
+import { createStandInBilling } from '../billing/standInBilling';
 import type { DevEnvironment } from '../controls';
 import { getDevServerUrl } from '../serverUrl';
 import { createBrowserDatabase } from './browserDatabase';
@@ -14,16 +16,18 @@ import { createBrowserTokenStore } from './browserTokenStore';
 export function createBrowserEnvironment(): DevEnvironment {
   const { database, controls: databaseControls } = createBrowserDatabase();
   const { notifier, controls: notifierControls } = createBrowserNotifier();
+  const billing = createStandInBilling(localStorage);
   return {
     services: {
       database,
       notifier,
+      billing,
       api: createApi(localStorage.getItem('dev.serverUrl') ?? getDevServerUrl(location.host)),
       tokenStore: createBrowserTokenStore(),
       mediaCache: createBrowserMediaCache(),
       documents: createBrowserDocuments(),
       createId: randomUUID,
     },
-    controls: [...databaseControls, ...notifierControls],
+    controls: [...databaseControls, ...notifierControls, ...createBillingControls(billing)],
   };
 }

@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import type { Api } from '@/services/api/api';
+import type { Billing } from '@/services/billing/billing';
 import type { Documents } from '@/services/documents';
 import type { MediaCache } from '@/services/mediaCache';
 import type { Notifier } from '@/services/notifier/notifier';
@@ -10,6 +11,7 @@ export interface Services {
   database: Database;
   notifier: Notifier;
   api: Api;
+  billing: Billing;
   tokenStore: TokenStore;
   mediaCache: MediaCache;
   documents: Documents;

@@ -19,6 +19,8 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ uses24hourClock: false, timeZone: process.env.TZ }],
 }));
 
+jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideoModule'));
+
 // Without layout, FlashList needs fixed measurements to render its rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
