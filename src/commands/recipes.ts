@@ -1,17 +1,20 @@
 import { deleteBakeHistory } from '@/db/repositories/bakes';
 import { recordDeletion } from '@/db/repositories/deletedRecords';
 import { deleteRecipeRow, findRecipe, upsertRecipes } from '@/db/repositories/recipes';
-import { getRecipeContent, type RecipeContent } from '@/lib/recipe';
+import type { RecipeContent } from '@/lib/recipe';
+import { recipeContentSchema } from '@/lib/recipeSchema';
 
 import { requireRecord } from './commandError';
 import { commitChange } from './commitChange';
 import type { Services } from './services';
 
-/** Returns the new recipe's id. */
+/** Returns the new recipe's id. An invalid recipe is refused, because a backup could not restore it. */
 export function createRecipe(services: Services, content: RecipeContent): Promise<string> {
   return commitChange(services, async (tx, now) => {
     const id = services.createId();
-    await upsertRecipes(tx, [{ ...getRecipeContent(content), id, createdAt: now, updatedAt: now }]);
+    await upsertRecipes(tx, [
+      { ...recipeContentSchema.parse(content), id, createdAt: now, updatedAt: now },
+    ]);
     return id;
   });
 }
@@ -23,7 +26,9 @@ export function updateRecipe(
 ): Promise<void> {
   return commitChange(services, async (tx, now) => {
     const { createdAt } = requireRecord(await findRecipe(tx, id), id);
-    await upsertRecipes(tx, [{ ...getRecipeContent(content), id, createdAt, updatedAt: now }]);
+    await upsertRecipes(tx, [
+      { ...recipeContentSchema.parse(content), id, createdAt, updatedAt: now },
+    ]);
   });
 }
 

@@ -1,4 +1,4 @@
-// Validates recipes that come from outside the database: bundled JSON and backups.
+// What a stored recipe must satisfy, whether it comes from a screen, bundled JSON or a backup.
 import { z } from 'zod';
 
 import {
@@ -57,6 +57,10 @@ export const stageSchema = z.object({
   lessonId: nameSchema.optional(),
 }) satisfies z.ZodType<Stage>;
 
+function hasUniqueIds(rows: readonly { id: string }[]): boolean {
+  return new Set(rows.map((row) => row.id)).size === rows.length;
+}
+
 export const recipeContentSchema = z.object({
   name: nameSchema,
   category: z.enum(CATEGORIES),
@@ -64,6 +68,6 @@ export const recipeContentSchema = z.object({
   doughTempC: createRangeSchema(KITCHEN_TEMP_C_RANGE).optional(),
   equipment: textSchema.optional(),
   sourcePackId: nameSchema.optional(),
-  ingredients: z.array(ingredientSchema).max(MAX_INGREDIENT_COUNT),
-  stages: z.array(stageSchema).max(MAX_STAGE_COUNT),
+  ingredients: z.array(ingredientSchema).max(MAX_INGREDIENT_COUNT).refine(hasUniqueIds),
+  stages: z.array(stageSchema).max(MAX_STAGE_COUNT).refine(hasUniqueIds),
 }) satisfies z.ZodType<RecipeContent>;

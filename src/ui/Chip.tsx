@@ -4,19 +4,18 @@ import { createThemedStyles } from '@/theme/ThemeProvider';
 import { borderWidth, controlHeight, radius, spacing } from '@/theme/tokens';
 
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export const CHIP_HIT_SLOP = (controlHeight.minimum - controlHeight.chip) / 2;
 
-interface ChipProps {
+interface ChipProps extends Pick<TouchableProps, 'onPress' | 'onLayout'> {
   label: string;
-  onPress: () => void;
   /** When defined, the chip is a radio button; otherwise it is an action. */
   isSelected?: boolean;
   isStretched?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, isStretched }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, isStretched, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,7 +23,7 @@ export function Chip({ label, onPress, isSelected, isStretched }: ChipProps): Re
       aria-checked={isSelected}
       isRepeatable
       hitSlop={CHIP_HIT_SLOP}
-      onPress={onPress}
+      {...props}
       style={[styles.chip, isSelected && styles.selected, isStretched && styles.stretched]}
     >
       <Text variant="captionBold" color={isSelected ? 'onFill' : 'text'} numberOfLines={1}>

@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { Chip, CHIP_HIT_SLOP } from './Chip';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+/** Keeps part of the next chip in view beside the selected one. */
+const SCROLL_MARGIN = 80;
 
 export interface ChipGroupProps<Value> {
   label: string;
@@ -27,6 +30,20 @@ export function ChipGroup<Value>({
   onChange,
   layout = 'wrap',
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipEnds, setChipEnds] = useState<Record<string, number>>({});
+  const selectedEnd = chipEnds[String(value)];
+
+  useEffect(() => {
+    if (selectedEnd === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedEnd + SCROLL_MARGIN - windowWidth) });
+  }, [selectedEnd, windowWidth]);
+
+  function handleChipLayout(key: string, { x, width }: LayoutRectangle): void {
+    setChipEnds((ends) => ({ ...ends, [key]: x + width }));
+  }
+
   const chips = (
     <Row role="radiogroup" aria-label={label} isWrapping={layout !== 'scroll'} style={styles.chips}>
       {options.map((option) => (
@@ -36,6 +53,11 @@ export function ChipGroup<Value>({
           isSelected={option.value === value}
           isStretched={layout === 'stretch'}
           onPress={() => onChange(option.value)}
+          onLayout={
+            layout === 'scroll'
+              ? ({ nativeEvent }) => handleChipLayout(String(option.value), nativeEvent.layout)
+              : undefined
+          }
         />
       ))}
     </Row>
@@ -50,6 +72,7 @@ export function ChipGroup<Value>({
       )}
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

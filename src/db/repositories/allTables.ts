@@ -11,3 +11,9 @@ export async function deleteAllRows(tx: Transaction): Promise<void> {
     await tx.run(sql`DELETE FROM ${sql.identifier(tableName)}`);
   }
 }
+
+/** Rewrites the file, so that deleted rows cannot be recovered. It cannot run inside a transaction. */
+export async function compactDatabase(tx: Transaction): Promise<void> {
+  await tx.run(sql`VACUUM`);
+  await tx.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+}

@@ -9,6 +9,8 @@ import { Screen } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
 
 import { AlertsSection } from './AlertsSection';
+import { BackupSection } from './BackupSection';
+import { DataSection } from './DataSection';
 import { PreferenceSections } from './PreferenceSections';
 
 export function SettingsScreen(): ReactNode {
@@ -19,6 +21,8 @@ export function SettingsScreen(): ReactNode {
         <Screen header={<StackHeader title={t('settings.title')} />}>
           <PreferenceSections settings={settings} />
           <AlertsSection />
+          <BackupSection />
+          <DataSection />
           <Text variant="caption" color="textSecondary" align="center">
             {t('settings.version', { version: Constants.expoConfig?.version })}
           </Text>

@@ -7,6 +7,7 @@ import { useServices } from '@/state/services';
 import { useAppStateChange } from '@/state/useAppStateChange';
 
 import { useAlertExplanation } from './useAlertExplanation';
+import { useAutomaticBackup } from './useAutomaticBackup';
 import { useNotificationResponses } from './useNotificationResponses';
 import { useTimerAnnouncements } from './useTimerAnnouncements';
 
@@ -28,6 +29,7 @@ export function AppEffects(): null {
     },
   });
   useAlertExplanation();
+  useAutomaticBackup();
   useNotificationResponses();
   useTimerAnnouncements();
 

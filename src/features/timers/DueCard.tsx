@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { deleteQuickTimer, updateTimer } from '@/commands/timers';
 import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
-import { getEntryRoute } from '@/components/timer/timerRoutes';
 import { useAdvanceBake } from '@/components/timer/useAdvanceBake';
 import { useDueText } from '@/components/timer/useDueText';
 import { t } from '@/i18n/i18n';
@@ -18,6 +17,8 @@ import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
+
+import { useOpenEntry } from './SwipeToCancel';
 
 function useMainAction({ entry: { bake }, timer, event }: EntryEvent): {
   label: string;
@@ -51,6 +52,7 @@ function useMainAction({ entry: { bake }, timer, event }: EntryEvent): {
 
 /** The most overdue entry, with its actions at hand. */
 export function DueCard({ entry, timer, event }: EntryEvent): ReactNode {
+  const openEntry = useOpenEntry(entry);
   const runCommand = useRunCommand();
   const isCompact = useIsCompactLayout();
   const dueText = useDueText(event.triggerAt);
@@ -58,7 +60,7 @@ export function DueCard({ entry, timer, event }: EntryEvent): ReactNode {
 
   return (
     <HighlightCard tone="primary">
-      <Touchable onPress={() => router.push(getEntryRoute(entry))}>
+      <Touchable onPress={openEntry}>
         <Row>
           <Column flex={1} gap="xs">
             <Text variant="label">{dueText}</Text>

@@ -1,7 +1,16 @@
-import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { getEntryRoute } from '@/components/timer/timerRoutes';
 import { useConfirmCancel } from '@/components/timer/useConfirmCancel';
 import { t } from '@/i18n/i18n';
 import type { TimerEntry } from '@/lib/timerList';
@@ -9,6 +18,16 @@ import { createThemedStyles } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+
+const IsDraggingContext = createContext(false);
+
+/** Returns the press handler of a swipeable card. Releasing a drag does not count as a press. */
+export function useOpenEntry(entry: TimerEntry): () => void {
+  const isDragging = use(IsDraggingContext);
+  return () => {
+    if (!isDragging) router.push(getEntryRoute(entry));
+  };
+}
 
 /** Swiping left asks to cancel the entry. The entry's own screen has a button for the same. */
 export function SwipeToCancel({
@@ -46,8 +65,7 @@ export function SwipeToCancel({
       overshootRight={false}
       containerStyle={styles.container}
     >
-      {/* Releasing a drag must not also press the card. */}
-      <View style={{ pointerEvents: isDragging ? 'none' : 'auto' }}>{children}</View>
+      <IsDraggingContext value={isDragging}>{children}</IsDraggingContext>
     </Swipeable>
   );
 }

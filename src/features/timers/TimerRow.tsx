@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
-import { getEntryRoute } from '@/components/timer/timerRoutes';
 import { formatApproximateDuration, formatCompactCountdown } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -32,6 +30,8 @@ import { Column, Row } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
+
+import { useOpenEntry } from './SwipeToCancel';
 
 const PROGRESS_COLORS: Record<TimerStatus, ColorName> = {
   ready: 'fieldOutline',
@@ -105,6 +105,7 @@ function StageLine({
 }
 
 export function TimerRow({ entry }: { entry: TimerEntry }): ReactNode {
+  const openEntry = useOpenEntry(entry);
   const isCompact = useIsCompactLayout();
   const lastEventTime = useLastEventTime([entry]);
   const { bake, timer } = entry;
@@ -112,7 +113,7 @@ export function TimerRow({ entry }: { entry: TimerEntry }): ReactNode {
   const timerProps = timer && { timer, status: getTimerStatus(timer, lastEventTime) };
 
   return (
-    <Card onPress={() => router.push(getEntryRoute(entry))}>
+    <Card onPress={openEntry}>
       <Row gap="md">
         {!isCompact && (
           <IllustrationTile

@@ -1,4 +1,4 @@
-// Hosts the one toast and the one dialog or menu that can be open above the screens.
+// Hosts the toast, and the dialogs and menus, which open one at a time above the screens.
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -13,26 +13,33 @@ import {
   type ToastOptions,
 } from './useOverlay';
 
+interface Modal {
+  dialog?: DialogOptions;
+  menu?: MenuOptions;
+}
+
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<{ key: number; options: ToastOptions }>();
-  const [modal, setModal] = useState<{ dialog?: DialogOptions; menu?: MenuOptions }>();
+  const [modalQueue, setModalQueue] = useState<Modal[]>([]);
   const [toastInset, setToastInset] = useState(0);
+  const [modal] = modalQueue;
 
-  const overlay = useMemo<Overlay>(
-    () => ({
+  const overlay = useMemo<Overlay>(() => {
+    function enqueueModal(newModal: Modal): void {
+      Keyboard.dismiss();
+      setModalQueue((queue) => [...queue, newModal]);
+    }
+    return {
       showToast: (options) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
-      showDialog(dialog) {
-        Keyboard.dismiss();
-        setModal({ dialog });
-      },
-      showMenu(menu) {
-        Keyboard.dismiss();
-        setModal({ menu });
-      },
+      showDialog: (dialog) => enqueueModal({ dialog }),
+      showMenu: (menu) => enqueueModal({ menu }),
       setToastInset,
-    }),
-    [],
-  );
+    };
+  }, []);
+
+  function closeModal(): void {
+    setModalQueue((queue) => queue.filter((queuedModal) => queuedModal !== modal));
+  }
 
   return (
     <OverlayContext value={overlay}>
@@ -47,8 +54,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
           onClose={() => setToast(undefined)}
         />
       )}
-      {modal?.dialog && <Dialog {...modal.dialog} onClose={() => setModal(undefined)} />}
-      {modal?.menu && <Menu {...modal.menu} onClose={() => setModal(undefined)} />}
+      {modal?.dialog && <Dialog key={modal.dialog.title} {...modal.dialog} onClose={closeModal} />}
+      {modal?.menu && <Menu {...modal.menu} onClose={closeModal} />}
     </OverlayContext>
   );
 }

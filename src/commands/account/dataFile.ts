@@ -1,0 +1,70 @@
+// Export and import, with the backup's format and merge but without an account.
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { storedFileState } from '@/db/repositories/account';
+import { applyMergeChanges, readSnapshot } from '@/db/repositories/snapshot';
+import { t } from '@/i18n/i18n';
+import { type MergeChanges, mergeSnapshots } from '@/lib/backup/mergeSnapshots';
+import { parseSnapshotText } from '@/lib/backup/parseSnapshot';
+import { getVersionKey, type Snapshot, SNAPSHOT_HEADER } from '@/lib/backup/snapshot';
+
+import { CommandError } from '../commandError';
+import { commitChange } from '../commitChange';
+import { shareJsonFile } from '../documents';
+import type { Services } from '../services';
+
+/** Larger than the server's 20 MB, so that data too large to back up can still move between phones. */
+const MAX_FILE_BYTES = 50 * 1024 * 1024;
+
+export async function exportData(services: Services): Promise<void> {
+  const snapshot = await services.database.read(readSnapshot);
+  const title = t('account.file.name', { date: lightFormat(Date.now(), 'yyyy-MM-dd') });
+  await shareJsonFile(services, title, JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot }));
+  await services.database.write((tx) =>
+    storedFileState.update(tx, { versionKeys: snapshot.recipes.map(getVersionKey) }),
+  );
+}
+
+function throwReadError(error: unknown): never {
+  throw new CommandError(
+    'account.file.errors.unreadable',
+    `Cannot read the picked file: ${String(error)}`,
+  );
+}
+
+async function pickSnapshot({ documents }: Services): Promise<Snapshot | undefined> {
+  const file = await documents.pickFile().catch(throwReadError);
+  if (!file) return undefined;
+  if (file.byteCount > MAX_FILE_BYTES) {
+    throw new CommandError(
+      'account.file.errors.tooLarge',
+      `byteCount must be at most ${MAX_FILE_BYTES}, received ${file.byteCount}`,
+    );
+  }
+  const parsed = parseSnapshotText(await file.readText().catch(throwReadError));
+  if (parsed.error)
+    throw new CommandError(
+      `account.file.errors.${parsed.error}`,
+      `Invalid snapshot: ${parsed.error}`,
+    );
+  return parsed.snapshot;
+}
+
+/** Adds a file's records, including those deleted since, and removes none. Returns undefined when cancelled. */
+export async function importData(services: Services): Promise<MergeChanges | undefined> {
+  const incoming = await pickSnapshot(services);
+  if (!incoming) return undefined;
+
+  return commitChange(services, async (tx, now) => {
+    const filedKeys = new Set((await storedFileState.read(tx)).versionKeys);
+    const changes = mergeSnapshots(await readSnapshot(tx), incoming, {
+      // An older version in the file needs no copy, because the file keeps it.
+      isVersionShared: (versionKey, side) => side === 'incoming' || filedKeys.has(versionKey),
+      conflictSuffix: t('account.merge.conflictSuffix'),
+      restoreDeletedAt: now,
+    });
+    await applyMergeChanges(tx, changes);
+    await storedFileState.update(tx, { versionKeys: incoming.recipes.map(getVersionKey) });
+    return changes;
+  });
+}
