@@ -1,8 +1,7 @@
 // The records of backup format 1. Ranges are no narrower than any that the app's forms allow.
 import { z } from 'zod';
 
-import type { Bake, StageLog } from '../bake';
-import type { BulkReading } from '../bulk/readings';
+import type { Bake, DoughReading, StageLog } from '../bake';
 import { MAX_RATING } from '../limits';
 import { type Plan, PLAN_ANCHORS } from '../planner/plan';
 import type { OrderLine, ProductionSheet } from '../production/productionSheet';
@@ -38,7 +37,7 @@ const readingSchema = z.object({
   loggedAt: time,
   doughTempC: z.number().optional(),
   risePct: z.number().optional(),
-} satisfies Shape<BulkReading>);
+} satisfies Shape<DoughReading>);
 
 const stageLogSchema = z.object({
   startedAt: time,
