@@ -32,6 +32,7 @@ function createPlatformProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['<rootDir>/test/setup/nativeModules.ts'],
     moduleNameMapper: {
       ...shared.moduleNameMapper,
@@ -48,6 +49,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/src/{commands,data,db,i18n,lib}/**/*.test.ts'],
     },
     createPlatformProject('ios', ['src/services', 'test/acceptance', 'test/screens']),

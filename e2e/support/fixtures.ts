@@ -42,7 +42,7 @@ export const test = base.extend({
     if (project.name === 'small') {
       await app.pressButton('Settings');
       await app.pressControl('switch', 'Larger text and buttons');
-      await app.pressButton('Back');
+      await app.pressButtonAgain('Back');
     }
     await provide((name) => captureScreen(page, project.name, name));
   },

@@ -43,7 +43,7 @@ export function createDateFormatter({
   }
 
   function formatTime(time: number): string {
-    return formatDateTime(time, { hour: 'numeric', minute: '2-digit' });
+    return formatDateTime(time, { hour: 'numeric', minute: '2-digit' }).replace(/ /g, '\u00a0');
   }
 
   function formatDate(time: number, now: number): string {

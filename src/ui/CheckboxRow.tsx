@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   },
   checkedBox: { backgroundColor: colors.timer },
   text: { rowGap: 0 },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexBasis: 80 },
 }));

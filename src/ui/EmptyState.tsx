@@ -7,6 +7,7 @@ import { HighlightCard } from './Card';
 import { Illustration, type IllustrationName, IllustrationTile } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
@@ -24,14 +25,15 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   const content = (
     <Column gap="md" align="center" style={{ marginBottom: spacing.sm }}>
       {tone ? (
-        <Illustration name={illustration} size={160} />
+        <Illustration name={illustration} size={isCompact ? 72 : 160} />
       ) : (
-        <IllustrationTile name={illustration} size={112} tone="accent" />
+        <IllustrationTile name={illustration} size={isCompact ? 72 : 112} tone="accent" />
       )}
-      <Text role="heading" variant={tone ? 'titleLarge' : 'title'} align="center">
+      <Text role="heading" variant={tone && !isCompact ? 'titleLarge' : 'title'} align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center">

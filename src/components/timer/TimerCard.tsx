@@ -14,6 +14,7 @@ import { HighlightCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
+import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 import { TimerDial } from './TimerDial';
 
@@ -31,13 +32,14 @@ function NextEventPill({ timer, event }: { timer: Timer; event: TimerEvent }): R
 
 /** The big timer: a title, the dial and the next reminder. */
 export function TimerCard({ title, timer }: { title: string; timer: Timer }): ReactNode {
+  const isCompact = useIsCompactLayout();
   const lastEventTime = useLastEventTime([{ timer }]);
   const status = getTimerStatus(timer, lastEventTime);
   const nextEvent = getNextEvent(timer, lastEventTime);
 
   return (
     <HighlightCard tone={status === 'due' ? 'primary' : 'timer'} style={styles.card}>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant={isCompact ? 'titleSmall' : 'title'} align="center">
         {title}
       </Text>
       <TimerDial timer={timer} status={status} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { WeightRow } from '@/components/WeightRow';
+import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { formatScaleFactor } from '@/i18n/recipeText';
@@ -13,6 +14,23 @@ import { FittedNumber } from '@/ui/FittedNumber';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 
+function formatDoughWeight({ formatWeight }: Formatter, recipe: Recipe, factor: number): string {
+  return formatWeight(roundGrams(calculateFormula(recipe.ingredients).totalGrams * factor));
+}
+
+/** The result in one line, for when its card is scrolled out of view. */
+export function ScaleSummary({ recipe, factor }: { recipe: Recipe; factor: number }): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <Row justify="space-between" isWrapping>
+      <Text variant="label" color="textSecondary">
+        {t('recipes.scale.result')}
+      </Text>
+      <Text variant="numberSmall">{formatDoughWeight(formatter, recipe, factor)}</Text>
+    </Row>
+  );
+}
+
 interface ScalePreviewProps {
   recipe: Recipe;
   /** Without a factor, the card shows `prompt` and the list keeps the original weights. */
@@ -22,7 +40,6 @@ interface ScalePreviewProps {
 
 export function ScalePreview({ recipe, factor, prompt }: ScalePreviewProps): ReactNode {
   const formatter = useFormatter();
-  const { totalGrams } = calculateFormula(recipe.ingredients);
 
   return (
     <>
@@ -36,7 +53,7 @@ export function ScalePreview({ recipe, factor, prompt }: ScalePreviewProps): Rea
             <Column flex={1}>
               <Text variant="label">{t('recipes.scale.result')}</Text>
               <FittedNumber variant="numberLarge">
-                {formatter.formatWeight(roundGrams(totalGrams * factor))}
+                {formatDoughWeight(formatter, recipe, factor)}
               </FittedNumber>
             </Column>
             <Column>

@@ -21,9 +21,10 @@ import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Sheet } from '@/ui/screen/Sheet';
 import { useIsKeyboardVisible } from '@/ui/screen/useIsKeyboardVisible';
+import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 import { ScaleInputs } from './ScaleInputs';
-import { ScalePreview } from './ScalePreview';
+import { ScalePreview, ScaleSummary } from './ScalePreview';
 import { getScaleTarget, useScaleFields } from './useScaleFields';
 
 const MODES = ['multiplier', 'total', 'pieces', 'ingredient'] as const;
@@ -47,6 +48,7 @@ function ScaleForm({ recipe }: { recipe: Recipe }): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortOfSpace = useIsCompactLayout() || isKeyboardVisible;
   const fields = useScaleFields(recipe.ingredients);
 
   const target = getScaleTarget(fields);
@@ -69,25 +71,30 @@ function ScaleForm({ recipe }: { recipe: Recipe }): ReactNode {
     if (copyId !== undefined) showRecipe(copyId, 1);
   }
 
+  const copyButton = (
+    <Button
+      label={t('recipes.scale.applyAsRecipe')}
+      isDisabled={factor === undefined}
+      onPress={handleApplyAsRecipe}
+    />
+  );
+
   return (
     <Sheet
       isFullHeight
       title={t('recipes.scale.title')}
       footer={
         <>
+          {isShortOfSpace && factor !== undefined && (
+            <ScaleSummary recipe={recipe} factor={factor} />
+          )}
           <Button
             variant="primary"
             label={t('recipes.scale.applyToBake')}
             isDisabled={factor === undefined}
             onPress={handleApplyToBake}
           />
-          {!isKeyboardVisible && (
-            <Button
-              label={t('recipes.scale.applyAsRecipe')}
-              isDisabled={factor === undefined}
-              onPress={handleApplyAsRecipe}
-            />
-          )}
+          {!isShortOfSpace && copyButton}
         </>
       }
     >
@@ -108,6 +115,7 @@ function ScaleForm({ recipe }: { recipe: Recipe }): ReactNode {
             : t('recipes.scale.prompt')
         }
       />
+      {isShortOfSpace && copyButton}
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 function EventCountdown({ timer, event }: Omit<EntryEvent, 'entry'>): ReactNode {
   const countdown = useClockValue((now) =>
@@ -36,6 +37,7 @@ interface NextDueBarProps extends EntryEvent {
 /** The next thing due, shown above the tab bar. */
 export function NextDueBar({ entry, timer, event, isDue, otherCount }: NextDueBarProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const isCountingToEnd = event.kind === 'due' && !isDue;
   const title = isCountingToEnd
     ? (timer.stageTitle ?? t('timers.quickTimer.title'))
@@ -46,7 +48,7 @@ export function NextDueBar({ entry, timer, event, isDue, otherCount }: NextDueBa
       onPress={() => router.push(getEntryRoute(entry))}
       style={[styles.bar, isDue && styles.dueBar]}
     >
-      <Icon name={isDue ? 'notifications' : 'timer'} size={26} color="onFill" />
+      {!isCompact && <Icon name={isDue ? 'notifications' : 'timer'} size={26} color="onFill" />}
       <Column flex={1}>
         <Text variant="bodyBold" color="onFill" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}

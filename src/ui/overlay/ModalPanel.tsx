@@ -1,5 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +18,8 @@ import { useEntranceStyle } from '../useEntranceStyle';
 import { Scrim } from './Scrim';
 import { TopLayer } from './TopLayer';
 
+const OPENING_DURATION_MS = 300;
+
 interface ModalPanelProps extends PropsWithChildren {
   title: string;
   onDismiss: () => void;
@@ -21,6 +30,12 @@ export function ModalPanel({ title, onDismiss, children }: ModalPanelProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(60);
+  const [isOpening, setIsOpening] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsOpening(false), OPENING_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -56,6 +71,8 @@ export function ModalPanel({ title, onDismiss, children }: ModalPanelProps): Rea
           {children}
         </ScrollView>
       </Animated.View>
+      {/* Absorbs the second half of a double tap, which could otherwise confirm a deletion. */}
+      {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </TopLayer>
   );
 }

@@ -58,6 +58,7 @@ export function StackHeader({
   children,
   ...props
 }: StackHeaderProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <Row gap="md">
       <IconButton
@@ -65,7 +66,7 @@ export function StackHeader({
         label={t(backIcon === 'close' ? 'common.close' : 'common.back')}
         onPress={goBack}
       />
-      <Title variant="titleSmall" {...props} />
+      <Title variant={isCompact ? 'bodyBold' : 'titleSmall'} {...props} />
       {children}
     </Row>
   );
