@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/screen/StatusScreens';
+export { StarterListScreen as default } from '@/features/starter/list/StarterListScreen';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { t } from '@/i18n/i18n';
 import { getMostUrgentEvents } from '@/lib/timerList';
+import { useOverdueStarterCount } from '@/state/starters';
 import { useLastEventTime, useTimerEntries } from '@/state/timers';
 import { createThemedStyles } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
@@ -27,6 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const handleLayout = useToastInset();
   const entries = useTimerEntries().data ?? [];
   const lastEventTime = useLastEventTime(entries);
+  const overdueCount = useOverdueStarterCount();
 
   const selectedName = state.routes[state.index]?.name;
   const urgentEvents = getMostUrgentEvents(entries, lastEventTime);
@@ -37,6 +39,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       count: dueCount,
       tone: 'primary',
       description: t('timers.dueCount', { count: dueCount }),
+    },
+    starter: {
+      count: overdueCount,
+      tone: 'danger',
+      description: t('starter.overdueCount', { count: overdueCount }),
     },
   };
 

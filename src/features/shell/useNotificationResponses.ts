@@ -10,6 +10,7 @@ import { useRunCommand } from '@/state/useRunCommand';
 import { useOpenFromAlert } from './useOpenFromAlert';
 
 function getTargetRoute(target: NotificationTarget): Href {
+  if (target.kind === 'starter') return `/starters/${target.id}`;
   return target.kind === 'timer' ? getTimerRoute(target) : '/timers';
 }
 

@@ -1,0 +1,1 @@
+export { EditLogSheet as default } from '@/features/starter/logs/LogSheets';

@@ -1,0 +1,1 @@
+export { BuildSheet as default } from '@/features/starter/BuildSheet';

@@ -1,0 +1,1 @@
+export { NewFeedingSheet as default } from '@/features/starter/logs/LogSheets';

@@ -1,0 +1,1 @@
+export { NewRiseSheet as default } from '@/features/starter/logs/LogSheets';

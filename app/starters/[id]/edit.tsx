@@ -1,0 +1,1 @@
+export { EditStarterScreen as default } from '@/features/starter/editor/StarterEditorScreen';

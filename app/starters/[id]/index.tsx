@@ -1,0 +1,1 @@
+export { StarterDetailScreen as default } from '@/features/starter/detail/StarterDetailScreen';

@@ -1,0 +1,1 @@
+export { NewStarterScreen as default } from '@/features/starter/editor/StarterEditorScreen';

@@ -1,0 +1,83 @@
+// Converts a rise series to pixels.
+import { type ScaleLinear, scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
+import { area, curveMonotoneX, line } from 'd3-shape';
+
+import { DOUBLED_RISE_PCT, type RisePoint } from '@/lib/starter/cycles';
+import type { RiseSeries } from '@/lib/starter/graph';
+
+export const GRAPH_HEIGHT = 190;
+export const TIME_LABEL_WIDTH = 68;
+/** The margins hold the tooltip (top) and the axis labels (left and bottom). */
+export const PLOT_LEFT = 42;
+const PLOT_TOP = 30;
+export const PLOT_BOTTOM = GRAPH_HEIGHT - 28;
+
+/** Keeps a marker at either end of the time axis inside the plot. */
+const MARKER_INSET = 8;
+const MIN_AXIS_RISE_PCT = 150;
+const PREFERRED_TICK_COUNT = 4;
+
+export interface GraphLayout {
+  width: number;
+  xScale: ScaleTime<number, number>;
+  yScale: ScaleLinear<number, number>;
+  timeTicks: Date[];
+  /** Always includes DOUBLED_RISE_PCT. */
+  riseTicks: number[];
+}
+
+function getTimeTicks(xScale: GraphLayout['xScale'], width: number): Date[] {
+  const ticks = xScale.ticks(PREFERRED_TICK_COUNT);
+  const [firstTick, secondTick] = ticks;
+  if (!firstTick || !secondTick) return ticks;
+  const stride = Math.ceil(TIME_LABEL_WIDTH / (xScale(secondTick) - xScale(firstTick)));
+  return ticks.filter(
+    (tick, index) => index % stride === 0 && xScale(tick) + TIME_LABEL_WIDTH / 3 <= width,
+  );
+}
+
+export function createGraphLayout(series: RiseSeries, width: number): GraphLayout {
+  const risePcts = [...series.points, ...series.forecastLine].map(({ risePct }) => risePct);
+  const yScale = scaleLinear()
+    .domain([0, Math.max(MIN_AXIS_RISE_PCT, ...risePcts)])
+    .range([PLOT_BOTTOM, PLOT_TOP])
+    .nice(PREFERRED_TICK_COUNT);
+  const xScale = scaleTime()
+    .domain([series.startTime, series.endTime])
+    .range([PLOT_LEFT + MARKER_INSET, width - MARKER_INSET]);
+  return {
+    width,
+    xScale,
+    yScale,
+    timeTicks: getTimeTicks(xScale, width),
+    riseTicks: [DOUBLED_RISE_PCT, ...yScale.domain()],
+  };
+}
+
+/** Monotone interpolation never draws a curve higher than its highest reading. */
+export function buildCurvePaths(
+  points: readonly RisePoint[],
+  { xScale, yScale }: GraphLayout,
+): { linePath: string; areaPath: string } {
+  const positions = points.map(({ time, risePct }): [number, number] => [
+    xScale(time),
+    yScale(risePct),
+  ]);
+  return {
+    linePath: line().curve(curveMonotoneX)(positions) ?? '',
+    areaPath: area().y0(PLOT_BOTTOM).curve(curveMonotoneX)(positions) ?? '',
+  };
+}
+
+/** Returns the x of each feeding, omitting those within `minDistance` of the previous marker. */
+export function getMarkerPositions(
+  feedingTimes: readonly number[],
+  { xScale }: GraphLayout,
+  minDistance: number,
+): number[] {
+  const positions: number[] = [];
+  for (const x of feedingTimes.map((time) => xScale(time))) {
+    if (x - (positions.at(-1) ?? -Infinity) >= minDistance) positions.push(x);
+  }
+  return positions;
+}
