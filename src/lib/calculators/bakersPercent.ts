@@ -23,12 +23,13 @@ export interface BakersPercentInputs {
   /** 100% leaves out the flour in starters and preferments, as in many books. */
   isAddedFlourBasis: boolean;
   rows: FormulaRow[];
-  /** The stages and row ids that the loaded recipe had when it was loaded. */
+  /** The loaded recipe's stages, as they were when it was loaded. */
   stages: FormulaStage[];
-  loadedRowIds: string[];
+  /** Every row that was loaded or added here, including those removed since. */
+  knownRowIds: string[];
 }
 
-export type BakersPercentResult =
+type BakersPercentResult =
   | { error: 'incomplete' | 'noFlour' | 'noFlourLeft' }
   /** `flourGrams` is the weight that counts as 100%. */
   | { error?: undefined; ingredients: Ingredient[]; flourGrams: number };

@@ -12,7 +12,7 @@ export const CONVERSION_MODES = ['volume', 'weight', 'percent', 'yeast', 'oven']
 export const MASS_UNITS = ['g', 'kg', 'oz', 'lb'] as const;
 export const VOLUME_UNITS = ['cup', 'tbsp', 'tsp'] as const;
 export type MassUnit = (typeof MASS_UNITS)[number];
-export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type MeasureUnit = MassUnit | VolumeUnit;
 
 export const GRAMS_PER_MASS_UNIT: Record<MassUnit, number> = {
@@ -27,7 +27,7 @@ const TEASPOONS_PER_CUP = 48;
 const SMALLEST_CUP_MEASURE = 1 / 4;
 
 export const YEAST_TYPES = ['fresh', 'activeDry', 'instant'] as const;
-export type YeastType = (typeof YEAST_TYPES)[number];
+type YeastType = (typeof YEAST_TYPES)[number];
 
 /** The weight of each yeast that replaces 1 g of fresh yeast. */
 const YEAST_RATIOS: Record<YeastType, number> = { fresh: 1, activeDry: 0.4, instant: 0.33 };

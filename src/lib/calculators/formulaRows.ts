@@ -46,22 +46,22 @@ export function createBakersPercentInputs({ ingredients, stages }: Dough): Baker
     isAddedFlourBasis: false,
     rows,
     stages: stages.map(({ id, kind }) => ({ id, kind })),
-    loadedRowIds: rows.map((row) => row.id),
+    knownRowIds: rows.map((row) => row.id),
   };
 }
 
 /**
  * Applies the calculator's rows to a recipe that may have been edited since it was loaded. The
- * recipe keeps its order, its stage assignments and every row that is not in `loadedRowIds`.
+ * recipe keeps its order, its stage assignments and every row that is not in `knownRowIds`.
  */
 export function mergeCalculatedRows(
   recipeRows: readonly Ingredient[],
   calculatedRows: readonly Ingredient[],
-  loadedRowIds: readonly string[],
+  knownRowIds: readonly string[],
 ): Ingredient[] {
   const retainedRows = recipeRows.flatMap((row) => {
     const calculatedRow = calculatedRows.find(({ id }) => id === row.id);
-    if (!calculatedRow) return loadedRowIds.includes(row.id) ? [] : row;
+    if (!calculatedRow) return knownRowIds.includes(row.id) ? [] : row;
     return { ...calculatedRow, stageId: row.stageId, isExcludedFromDough: row.isExcludedFromDough };
   });
   const addedRows = calculatedRows

@@ -30,7 +30,7 @@ export const DEFAULT_HYDRATION_INPUTS: HydrationInputs = {
   prefermentHydrationPct: 100,
 };
 
-export type WaterAdjustment =
+type WaterAdjustment =
   | { error: 'noFlour' | 'tooWet' }
   | { error?: undefined; deltaGrams: number; ingredients: Ingredient[] };
 

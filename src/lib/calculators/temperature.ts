@@ -44,7 +44,7 @@ export const USUAL_DOUGH_TEMP_C = { min: 23, max: 27 };
 export type WaterTempBand = 'belowFreezing' | 'cool' | 'lukewarm' | 'hot' | 'tooHot';
 export type DoughTempBand = 'cool' | 'usual' | 'warm';
 
-export type IceResult =
+type IceResult =
   | { status: 'incomplete' | 'unnecessary' | 'insufficient' }
   | { status: 'required'; iceGrams: number; tapGrams: number };
 
