@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/screen/StatusScreens';
+export { CalculatorHubScreen as default } from '@/features/calculators/CalculatorHubScreen';

@@ -1,0 +1,1 @@
+export { LoadRecipeSheet as default } from '@/features/calculators/LoadRecipeSheet';

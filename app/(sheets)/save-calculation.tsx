@@ -1,0 +1,1 @@
+export { SaveCalculationSheet as default } from '@/features/calculators/save/SaveCalculationSheet';

@@ -1,0 +1,1 @@
+export { BakersPercentScreen as default } from '@/features/calculators/bakersPercent/BakersPercentScreen';

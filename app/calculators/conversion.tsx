@@ -1,0 +1,1 @@
+export { ConversionScreen as default } from '@/features/calculators/conversion/ConversionScreen';

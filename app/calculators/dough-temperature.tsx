@@ -1,0 +1,1 @@
+export { DoughTemperatureScreen as default } from '@/features/calculators/temperature/DoughTemperatureScreen';

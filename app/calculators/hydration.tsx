@@ -1,0 +1,1 @@
+export { HydrationScreen as default } from '@/features/calculators/hydration/HydrationScreen';

@@ -1,0 +1,1 @@
+export { PrefermentScreen as default } from '@/features/calculators/preferment/PrefermentScreen';
