@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/screen/StatusScreens';
+export { LearnScreen as default } from '@/features/learn/LearnScreen';

@@ -39,13 +39,17 @@ export function getPackProducts({ billing }: Services): Promise<StoreProduct[]> 
   return runWithTimeout(() => billing.getProducts(PRODUCT_IDS));
 }
 
+/** Unlocks a product that the store has confirmed, even if the refresh fails. */
+export async function recordPurchase(services: Services, productId: string): Promise<void> {
+  // Responses arrive in order, so no older list of products can follow this one.
+  await refreshOwnership(services);
+  await updateOwnership(services, (ownership, now) => addOwnedProduct(ownership, productId, now));
+}
+
 export async function buyPack(services: Services, { productId }: Pack): Promise<PurchaseOutcome> {
   const outcome = await services.billing.buyProduct(productId);
-  if (outcome === 'purchased' || outcome === 'alreadyOwned') await refreshOwnership(services);
-  // A paid pack unlocks even if the store became unreachable before the refresh.
-  if (outcome === 'purchased') {
-    await updateOwnership(services, (ownership, now) => addOwnedProduct(ownership, productId, now));
-  }
+  if (outcome === 'purchased') await recordPurchase(services, productId);
+  if (outcome === 'alreadyOwned') await refreshOwnership(services);
   if (outcome === 'pending') {
     await updateOwnership(services, (ownership, now) =>
       addPendingPurchase(ownership, productId, now),

@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 
+import { LessonLink } from './learn/LessonLink';
 import { STAGE_ICONS } from './recipeAppearance';
 
 function StageRow({ stage }: { stage: Stage }): ReactNode {
@@ -42,6 +43,7 @@ function StageRow({ stage }: { stage: Stage }): ReactNode {
           label={t('recipes.stages.preheat', { lead: formatDurationMin(stage.preheatLeadMin) })}
         />
       )}
+      {stage.lessonId !== undefined && <LessonLink lessonId={stage.lessonId} />}
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { getPackProducts, refreshOwnership } from '@/commands/purchases';
+import { getPackProducts, recordPurchase, refreshOwnership } from '@/commands/purchases';
 import { storedOwnership } from '@/db/repositories/ownership';
 import { t } from '@/i18n/i18n';
 import type { Ownership } from '@/lib/learn/ownership';
@@ -12,6 +12,7 @@ import { LOCAL_QUERY_KEY } from './queryClient';
 import { useServices } from './services';
 import { useAppStateChange } from './useAppStateChange';
 import { type DatabaseQuery, useDatabaseQuery } from './useDatabaseQuery';
+import { useRunCommand } from './useRunCommand';
 
 const PRODUCTS_QUERY_KEY = ['storeProducts'];
 
@@ -45,6 +46,7 @@ export function usePackPrices(): PackPrices {
 export function useStoreRefresh(): void {
   const services = useServices();
   const queryClient = useQueryClient();
+  const runCommand = useRunCommand();
   const { showToast } = useOverlay();
 
   async function refreshStoreData(): Promise<void> {
@@ -54,9 +56,13 @@ export function useStoreRefresh(): void {
   }
 
   const handlePurchase = useEffectEvent(async (productId: string) => {
-    await refreshStoreData();
+    const { isSuccess } = await runCommand(recordPurchase, productId);
     const pack = PACKS.find((candidate) => candidate.productId === productId);
-    if (pack) showToast({ message: t('learn.premium.outcomes.purchased', { pack: pack.title }) });
+    if (!isSuccess || !pack) return;
+    showToast({
+      icon: 'lock-open',
+      message: t('learn.premium.outcomes.purchased', { pack: pack.title }),
+    });
   });
 
   useEffect(

@@ -19,6 +19,7 @@ export interface Billing {
   restorePurchases(): Promise<void>;
   /** Opens the store's redemption flow. It can resolve before the baker has entered a code. */
   redeemCode(): Promise<void>;
+  /** Concurrent calls resolve in call order. */
   getOwnedProductIds(): Promise<string[]>;
   /** Returns undefined for a product that is not owned. */
   getPurchaseProof(productId: string): Promise<PurchaseProof | undefined>;

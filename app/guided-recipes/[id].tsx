@@ -1,0 +1,1 @@
+export { GuidedRecipeScreen as default } from '@/features/learn/GuidedRecipeScreen';

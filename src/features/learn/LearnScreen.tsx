@@ -1,0 +1,88 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { t } from '@/i18n/i18n';
+import { useOwnership, usePackPrices } from '@/state/purchases';
+import { Button } from '@/ui/Button';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { EmptyState } from '@/ui/EmptyState';
+import { SearchField } from '@/ui/form/SearchField';
+import { TabHeader } from '@/ui/screen/Header';
+import { ListScreen } from '@/ui/screen/ListScreen';
+
+import { LearnListRow } from './LearnListRow';
+import { buildLearnRows, LEARN_FILTERS, type LearnFilter } from './learnRows';
+
+const FILTER_OPTIONS = LEARN_FILTERS.map((value) => ({
+  value,
+  label: t(`learn.filters.${value}`),
+}));
+
+export function LearnScreen(): ReactNode {
+  const ownershipQuery = useOwnership();
+  const prices = usePackPrices();
+  const [selectedFilter, setSelectedFilter] = useState<LearnFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const filter = query === '' ? selectedFilter : 'glossary';
+  const rows = buildLearnRows(filter, query);
+  const header = <TabHeader title={t('learn.title')} overline={t('learn.overline')} />;
+
+  function handleSelectFilter(nextFilter: LearnFilter): void {
+    setSearchText('');
+    setSelectedFilter(nextFilter);
+  }
+
+  return (
+    <QueryBoundary query={ownershipQuery} header={header}>
+      {(ownership) => (
+        <ListScreen
+          header={
+            <>
+              {header}
+              <SearchField
+                label={t('learn.glossary.search')}
+                value={searchText}
+                onChange={setSearchText}
+              />
+              {query === '' && (
+                <ChipGroup
+                  label={t('learn.filter')}
+                  layout="scroll"
+                  options={FILTER_OPTIONS}
+                  value={filter}
+                  onChange={handleSelectFilter}
+                />
+              )}
+            </>
+          }
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => (
+            <LearnListRow
+              row={item}
+              ownership={ownership}
+              prices={prices}
+              onSelectFilter={handleSelectFilter}
+            />
+          )}
+          scrollResetKey={`${filter}:${query}`}
+          tabIndex={0}
+          ListEmptyComponent={
+            <EmptyState
+              illustration="jar"
+              title={t('learn.glossary.noMatch.title')}
+              message={t('learn.glossary.noMatch.message')}
+            >
+              <Button
+                label={t('learn.glossary.noMatch.action')}
+                onPress={() => handleSelectFilter('glossary')}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+    </QueryBoundary>
+  );
+}
