@@ -11,11 +11,25 @@ import { SEC_PER_MIN } from './time';
 import { createTimer, type ReminderSeries, type Timer } from './timer';
 import { countReminders } from './timerEvents';
 
+/** A measurement during a bulk stage. It has a temperature, a rise or both. */
+export interface DoughReading {
+  /** Unique within its stage. */
+  loggedAt: number;
+  doughTempC?: number;
+  risePct?: number;
+}
+
 /** What happened in a stage. */
 export interface StageLog {
   startedAt: number;
   endedAt?: number;
   isSkipped?: boolean;
+  /** Oldest first. */
+  readings?: DoughReading[];
+  /** Set only when the baker replaces the suggested target. */
+  targetRisePct?: number;
+  /** The dough's height at the start of the stage, kept for the next reading. */
+  startHeightMm?: number;
 }
 
 export interface BakeReview {

@@ -1,5 +1,6 @@
-// How temperature changes the speed of fermentation. See docs/calculations.md for the sources.
+// How temperature changes the speed of fermentation. See docs/calculations/fermentation.md.
 import { clamp } from './math';
+import type { RecipeContent } from './recipe';
 
 /** The temperature that a duration assumes when none is stated. */
 export const DEFAULT_REFERENCE_TEMP_C = 24;
@@ -11,6 +12,10 @@ const TAPER_START_TEMP_C = 27;
 const MAX_RELIABLE_TEMP_C = 32;
 
 export const RELIABLE_TEMP_C = { min: MIN_RELIABLE_TEMP_C, max: MAX_RELIABLE_TEMP_C };
+
+export function getReferenceTempC(recipe: RecipeContent): number {
+  return recipe.doughTempC ?? DEFAULT_REFERENCE_TEMP_C;
+}
 
 export function isTemperatureReliable(tempC: number): boolean {
   return tempC >= MIN_RELIABLE_TEMP_C && tempC <= MAX_RELIABLE_TEMP_C;
