@@ -1,9 +1,20 @@
-import { findBake } from '@/db/repositories/bakes';
+import { findBake, findBestBake } from '@/db/repositories/bakes';
 import { findBakeTimer } from '@/db/repositories/timers';
+import { deletedRecords } from '@/db/schema/deletedRecords';
+import { getTimeAfter } from '@test/clock';
 import { buildRecipe, seedRecipe, seedRunningBake } from '@test/factories';
 import { createTestServices } from '@test/testServices';
 
-import { advanceBake, finishBake, startBake, undoAdvance } from './bakes';
+import {
+  advanceBake,
+  cancelBake,
+  deleteFinishedBake,
+  finishBake,
+  saveFinishedBake,
+  startBake,
+  toggleWeighed,
+  undoAdvance,
+} from './bakes';
 import { deleteRecipe, updateRecipe } from './recipes';
 
 let services;
@@ -18,6 +29,10 @@ function readBake(bakeId) {
 
 function readTimer(bakeId) {
   return services.database.read((tx) => findBakeTimer(tx, bakeId));
+}
+
+function listDeletions() {
+  return services.database.read((tx) => tx.select().from(deletedRecords));
 }
 
 it('gives a recipe without stages one untimed stage', async () => {
@@ -55,6 +70,38 @@ it('refuses an undo after the bake has been saved', async () => {
   await expect(undoAdvance(services, checkpoint)).rejects.toMatchObject({
     messageKey: 'bake.undoOutdated',
   });
+});
+
+it('sets updatedAt when an ingredient is weighed', async () => {
+  const { bakeId } = await startBake(services, await seedRecipe(services));
+  jest.setSystemTime(getTimeAfter(1));
+  await toggleWeighed(services, bakeId, 'flour');
+  expect((await readBake(bakeId)).updatedAt).toBe(getTimeAfter(1));
+});
+
+it('records a deletion when it is cancelled', async () => {
+  const { bakeId } = await seedRunningBake(services);
+  await cancelBake(services, bakeId);
+  expect(await listDeletions()).toMatchObject([{ id: bakeId }]);
+});
+
+it('clears the deletion record of a finished bake that is restored', async () => {
+  const { bakeId } = await seedRunningBake(services);
+  await finishBake(services, bakeId, {});
+  const bake = await readBake(bakeId);
+  await deleteFinishedBake(services, bakeId);
+  await saveFinishedBake(services, bake);
+  expect(await listDeletions()).toEqual([]);
+});
+
+it('selects the newest of the highest-rated bakes as the best', async () => {
+  const recipeId = await seedRecipe(services);
+  for (const [index, rating] of [5, 5, 3, undefined].entries()) {
+    jest.setSystemTime(getTimeAfter(index));
+    await finishBake(services, (await startBake(services, recipeId)).bakeId, { rating });
+  }
+  const bestBake = await services.database.read((tx) => findBestBake(tx, recipeId));
+  expect(bestBake.finishedAt).toBe(getTimeAfter(1));
 });
 
 describe('when its recipe is deleted', () => {

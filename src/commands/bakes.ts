@@ -1,5 +1,6 @@
 import type { Transaction } from '@/db/database';
 import { deleteBakeRow, findBake, listActiveBakes, upsertBakes } from '@/db/repositories/bakes';
+import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
 import { findRecipe } from '@/db/repositories/recipes';
 import { deleteBakeTimer, findBakeTimer, upsertTimer } from '@/db/repositories/timers';
 import { t } from '@/i18n/i18n';
@@ -127,7 +128,7 @@ export function advanceBake(
 }
 
 export function undoAdvance(services: Services, { bake, timer }: BakeCheckpoint): Promise<void> {
-  return commitChange(services, async (tx) => {
+  return commitChange(services, async (tx, now) => {
     const { currentStageIndex, finishedAt, recipeId } = requireRecord(
       await findBake(tx, bake.id),
       bake.id,
@@ -138,7 +139,7 @@ export function undoAdvance(services: Services, { bake, timer }: BakeCheckpoint)
         `Bake ${bake.id} is finished or at stage index ${currentStageIndex}`,
       );
     }
-    await upsertBakes(tx, [{ ...bake, recipeId }]);
+    await upsertBakes(tx, [{ ...bake, recipeId, updatedAt: now }]);
     await deleteBakeTimer(tx, bake.id);
     if (!timer) return;
     if (isTimerRunning(timer)) await requireTimerCapacity(tx);
@@ -153,8 +154,15 @@ export function toggleWeighed(
 ): Promise<void> {
   return database.write(async (tx) => {
     const bake = requireRecord(await findBake(tx, bakeId), bakeId);
-    await upsertBakes(tx, [toggleWeighedIngredient(bake, ingredientId)]);
+    await upsertBakes(tx, [
+      { ...toggleWeighedIngredient(bake, ingredientId), updatedAt: Date.now() },
+    ]);
   });
+}
+
+async function removeBake(tx: Transaction, bakeId: string, now: number): Promise<void> {
+  await deleteBakeRow(tx, bakeId);
+  await recordDeletion(tx, bakeId, now);
 }
 
 /** Adds the bake to its recipe's history. A bake whose recipe was deleted has no history to join. */
@@ -162,11 +170,25 @@ export function finishBake(services: Services, bakeId: string, review: BakeRevie
   return commitChange(services, async (tx, now) => {
     const bake = requireRecord(await findBake(tx, bakeId), bakeId);
     await deleteBakeTimer(tx, bakeId);
-    if (bake.recipeId === undefined) await deleteBakeRow(tx, bakeId);
+    if (bake.recipeId === undefined) await removeBake(tx, bakeId, now);
     else await upsertBakes(tx, [completeBake(bake, review, now)]);
   });
 }
 
 export function cancelBake(services: Services, bakeId: string): Promise<void> {
-  return commitChange(services, (tx) => deleteBakeRow(tx, bakeId));
+  return commitChange(services, (tx, now) => removeBake(tx, bakeId, now));
+}
+
+/** Stores an edited review, or restores a bake that was deleted from the history. */
+export function saveFinishedBake(services: Services, bake: Bake): Promise<void> {
+  return commitChange(services, async (tx, now) => {
+    const recipeId = requireRecord(bake.recipeId, bake.id);
+    requireRecord(await findRecipe(tx, recipeId), recipeId);
+    await upsertBakes(tx, [{ ...bake, updatedAt: now }]);
+    await clearDeletion(tx, bake.id);
+  });
+}
+
+export function deleteFinishedBake(services: Services, bakeId: string): Promise<void> {
+  return commitChange(services, (tx, now) => removeBake(tx, bakeId, now));
 }

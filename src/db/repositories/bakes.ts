@@ -35,6 +35,17 @@ export async function listBakeHistory(tx: Transaction, recipeId: string): Promis
   return rows.map(omitNulls);
 }
 
+/** Returns the recipe's highest-rated bake, and the newest of those on a tie. */
+export async function findBestBake(tx: Transaction, recipeId: string): Promise<Bake | undefined> {
+  const [row] = await tx
+    .select()
+    .from(bakes)
+    .where(and(isInHistoryOf(recipeId), isNotNull(bakes.rating)))
+    .orderBy(desc(bakes.rating), desc(bakes.finishedAt))
+    .limit(1);
+  return row && omitNulls(row);
+}
+
 export function upsertBakes(tx: Transaction, records: readonly Bake[]): Promise<void> {
   return upsertRows(tx, bakes, records);
 }

@@ -1,6 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Plan } from '@/lib/planner/plan';
+import { type Plan, PLAN_ANCHORS } from '@/lib/planner/plan';
 
 import { recipes } from './recipes';
 
@@ -10,8 +10,10 @@ export const plans = sqliteTable('plans', {
     .notNull()
     .references(() => recipes.id, { onDelete: 'cascade' }),
   scaleFactor: real().notNull(),
+  anchor: text({ enum: PLAN_ANCHORS }).notNull(),
   startAt: integer().notNull(),
+  readyAt: integer().notNull(),
   doughTempC: real(),
-  stageDurationsMin: text({ mode: 'json' }).$type<Plan['stageDurationsMin']>().notNull(),
+  coldProofDurationsMin: text({ mode: 'json' }).$type<Plan['coldProofDurationsMin']>().notNull(),
   updatedAt: integer().notNull(),
 });
