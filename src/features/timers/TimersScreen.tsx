@@ -12,17 +12,22 @@ import {
   type TimerEntry,
 } from '@/lib/timerList';
 import { useAlertStatus } from '@/state/alerts';
+import { useClockValue } from '@/state/clock';
+import { type PlanList, usePlanList } from '@/state/plans';
 import { useLastEventTime, useTimerEntries } from '@/state/timers';
 import { Button } from '@/ui/Button';
+import { Callout } from '@/ui/Callout';
 import { EmptyState } from '@/ui/EmptyState';
 import { TabHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
 
 import { DueCard } from './DueCard';
+import { DuePlanCard } from './DuePlanCard';
 import { SwipeToCancel } from './SwipeToCancel';
 import { TimerRow } from './TimerRow';
+import { UpcomingPlans } from './UpcomingPlans';
 
-function describeCounts(entries: TimerEntry[], now: number): string {
+function describeCounts(entries: TimerEntry[], planCount: number, now: number): string {
   const dueCount = entries.filter((entry) => getDueEvent(entry, now)).length;
   const runningCount = getMostUrgentEvents(entries, now).length - dueCount;
   const waitingCount = entries.length - dueCount - runningCount;
@@ -31,12 +36,22 @@ function describeCounts(entries: TimerEntry[], now: number): string {
     runningCount > 0 && t('timers.runningCount', { count: runningCount }),
     waitingCount > 0 && t('timers.waitingCount', { count: waitingCount }),
   );
-  return counts || t('timers.idleOverline');
+  if (counts) return counts;
+  return planCount > 0
+    ? t('planner.upcoming.count', { count: planCount })
+    : t('timers.idleOverline');
 }
 
-function TimerList({ entries }: { entries: TimerEntry[] }): ReactNode {
+function TimerList({ entries, plans }: { entries: TimerEntry[]; plans: PlanList }): ReactNode {
   const lastEventTime = useLastEventTime(entries);
   const hasRequestedPermission = useAlertStatus()?.hasRequestedPermission;
+  // The latest due plan is the one whose alert opened this screen.
+  const duePlanIndex = useClockValue((now) =>
+    plans.entries.findLastIndex(({ plan }) => plan.startAt <= now),
+  );
+  const duePlan = plans.entries[duePlanIndex];
+  const hasDueTimer = entries.some((entry) => getDueEvent(entry, lastEventTime));
+  const hasContent = entries.length > 0 || plans.entries.length > 0;
   const quickTimerButton = (
     <Button
       icon="add"
@@ -48,10 +63,22 @@ function TimerList({ entries }: { entries: TimerEntry[] }): ReactNode {
   return (
     <Screen
       header={
-        <TabHeader title={t('timers.title')} overline={describeCounts(entries, lastEventTime)} />
+        <TabHeader
+          title={t('timers.title')}
+          overline={describeCounts(entries, plans.entries.length, lastEventTime)}
+        />
       }
     >
-      {(entries.length > 0 || hasRequestedPermission) && <AlertBanner />}
+      {(hasContent || hasRequestedPermission) && <AlertBanner />}
+      {duePlan && <DuePlanCard key={duePlan.plan.id} {...duePlan} isHighlighted={!hasDueTimer} />}
+      {hasContent && entries.length === 0 && !duePlan && (
+        <Callout
+          tone="timer"
+          icon="timer-outline"
+          title={t('timers.empty.title')}
+          message={t('timers.empty.message')}
+        />
+      )}
       {sortTimerEntries(entries, lastEventTime).map((entry, index) => {
         const dueEvent = getDueEvent(entry, lastEventTime);
         return (
@@ -64,7 +91,7 @@ function TimerList({ entries }: { entries: TimerEntry[] }): ReactNode {
           </SwipeToCancel>
         );
       })}
-      {entries.length > 0 ? (
+      {hasContent ? (
         quickTimerButton
       ) : (
         <EmptyState
@@ -81,18 +108,22 @@ function TimerList({ entries }: { entries: TimerEntry[] }): ReactNode {
           {quickTimerButton}
         </EmptyState>
       )}
+      <UpcomingPlans {...plans} entries={plans.entries.filter((entry) => entry !== duePlan)} />
     </Screen>
   );
 }
 
 export function TimersScreen(): ReactNode {
-  const query = useTimerEntries();
+  const entriesQuery = useTimerEntries();
+  const plansQuery = usePlanList();
+  const header = <TabHeader title={t('timers.title')} overline={t('timers.idleOverline')} />;
   return (
-    <QueryBoundary
-      query={query}
-      header={<TabHeader title={t('timers.title')} overline={t('timers.idleOverline')} />}
-    >
-      {(entries) => <TimerList entries={entries} />}
+    <QueryBoundary query={entriesQuery} header={header}>
+      {(entries) => (
+        <QueryBoundary query={plansQuery} header={header}>
+          {(plans) => <TimerList entries={entries} plans={plans} />}
+        </QueryBoundary>
+      )}
     </QueryBoundary>
   );
 }

@@ -16,6 +16,7 @@ import { ChipGroup } from '../ChipGroup';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { FieldError } from './FieldError';
 import { TextField } from './TextField';
 
@@ -59,11 +60,13 @@ export function DayTimeField({
   error,
 }: DayTimeFieldProps): ReactNode {
   const formatter = useFormatter();
+  const isCompact = useIsCompactLayout();
   const [mountedAt] = useState(Date.now);
   const [lastTypedTime, setLastTypedTime] = useState<TypedTime>();
   // A value that the parent sets replaces the typed text.
   const typedTime = lastTypedTime?.value === value ? lastTypedTime : undefined;
   const time = value ?? typedTime?.baseTime ?? mountedAt;
+  const valueText = value === undefined ? '' : formatter.formatTime(value);
   const message = value === undefined ? t('planner.timeField.unreadable') : error;
 
   function handleChangeText(text: string): void {
@@ -101,7 +104,7 @@ export function DayTimeField({
         <Text variant="label" color="textSecondary" align="center" aria-hidden>
           {label}
         </Text>
-        <Row gap="md">
+        <Row>
           <IconButton
             icon="remove"
             isRepeatable
@@ -112,11 +115,12 @@ export function DayTimeField({
             isInline
             flex={1}
             label={label}
-            value={typedTime?.text ?? formatter.formatTime(time)}
+            value={typedTime?.text ?? valueText}
             onChangeText={handleChangeText}
             onBlur={handleBlur}
             error={message}
-            textVariant="number"
+            textVariant={isCompact ? 'numberSmall' : 'number'}
+            maxFontSizeMultiplier={1.15}
             textAlign="center"
             keyboardType="numbers-and-punctuation"
             enterKeyHint="done"

@@ -1,0 +1,1 @@
+export { QuietHoursSheet as default } from '@/features/planner/QuietHoursSheet';

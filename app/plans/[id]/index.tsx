@@ -1,0 +1,1 @@
+export { SavedPlanScreen as default } from '@/features/planner/SavedPlanScreen';
