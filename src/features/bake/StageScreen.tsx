@@ -8,6 +8,7 @@ import { t } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
 import { formatStageDuration } from '@/i18n/recipeText';
 import { getNextStage } from '@/lib/bake';
+import { listLoggedStages } from '@/lib/bulk/loggedStage';
 import type { Stage } from '@/lib/recipe';
 import type { ActiveBake } from '@/state/timers';
 import { ListCard } from '@/ui/Card';
@@ -16,6 +17,10 @@ import { Screen, type ScreenScrollView } from '@/ui/screen/Screen';
 import { Text } from '@/ui/Text';
 
 import { BakeHeader } from './BakeHeader';
+import { ProjectedFinishRow, QuietHoursWarning } from './BakeProjection';
+import { BulkDetails } from './bulk/BulkDetails';
+import { BulkSummaryCard } from './bulk/BulkSummaryCard';
+import { BestBakeCard } from './history/BestBakeCard';
 import { OpenReminders } from './OpenReminders';
 import { StageInstructions } from './StageInstructions';
 import { WaitingCard } from './WaitingCard';
@@ -27,6 +32,9 @@ export function StageScreen({ bake, stage, timer }: ActiveBake & { stage: Stage 
   const scrollRef = useRef<ScreenScrollView>(null);
   const startedTimer = timer?.hasStarted ? timer : undefined;
   const nextStage = getNextStage(bake);
+  const isBulkUnderWay = stage.kind === 'bulk' && (!timer || timer.hasStarted);
+  const bulk = isBulkUnderWay ? listLoggedStages(bake).at(-1) : undefined;
+  const isBestBakeShown = bake.currentStageIndex === 0 || stage.kind === 'bulk';
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -54,18 +62,23 @@ export function StageScreen({ bake, stage, timer }: ActiveBake & { stage: Stage 
           {stage.title}
         </Text>
       )}
+      {bulk && <BulkSummaryCard bulk={bulk} timer={timer} />}
       <StageInstructions stage={stage} />
       <WeighingChecklist bake={bake} stage={stage} />
       {!startedTimer && <WaitingCard bake={bake} stage={stage} timer={timer} />}
-      {startedTimer && nextStage && (
-        <ListCard>
+      <QuietHoursWarning bake={bake} timer={timer} />
+      {bulk && <BulkDetails bulk={bulk} timer={timer} />}
+      {isBestBakeShown && bake.recipeId !== undefined && <BestBakeCard recipeId={bake.recipeId} />}
+      <ListCard>
+        {startedTimer && nextStage && (
           <ListRow
             icon={STAGE_ICONS[nextStage.kind]}
             title={nextStage.title}
             subtitle={joinDetails(t('bake.upNext'), formatStageDuration(nextStage))}
           />
-        </ListCard>
-      )}
+        )}
+        <ProjectedFinishRow bake={bake} timer={timer} />
+      </ListCard>
     </Screen>
   );
 }

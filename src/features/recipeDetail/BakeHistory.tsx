@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '@/i18n/FormatterProvider';
@@ -33,6 +34,7 @@ function BakeRow({ bake }: { bake: Bake }): ReactNode {
           <RatingStars rating={rating} />
         )
       }
+      onPress={() => router.push(`/finished-bakes/${bake.id}`)}
     />
   );
 }

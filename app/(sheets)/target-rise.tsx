@@ -1,0 +1,1 @@
+export { TargetRiseSheet as default } from '@/features/bake/bulk/TargetRiseSheet';

@@ -1,0 +1,1 @@
+export { EditFinishedBakeScreen as default } from '@/features/bake/history/EditFinishedBakeScreen';

@@ -1,0 +1,1 @@
+export { FinishedBakeScreen as default } from '@/features/bake/history/FinishedBakeScreen';

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { z } from 'zod';
+
+import { setTargetRise } from '@/commands/bulk';
+import { createNumberSchema } from '@/i18n/fieldSchemas';
+import type { Formatter } from '@/i18n/formatter';
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import { createNumberInput, type NumberInput } from '@/i18n/numberInput';
+import type { LoggedStage } from '@/lib/bulk/loggedStage';
+import {
+  getTargetRisePct,
+  suggestTargetRisePct,
+  TARGET_RISE_PCT_RANGE,
+} from '@/lib/bulk/targetRise';
+import { useRunCommand } from '@/state/useRunCommand';
+import { Button } from '@/ui/Button';
+import { FormNumberField } from '@/ui/form/FormFields';
+import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { useValidatedForm } from '@/ui/form/useValidatedForm';
+import { goBack } from '@/ui/screen/goBack';
+import { Sheet } from '@/ui/screen/Sheet';
+import { Text } from '@/ui/Text';
+
+import { BulkSheetBoundary } from './BulkSheetBoundary';
+
+function createTargetSchema(
+  formatter: Formatter,
+): z.ZodType<{ targetRisePct: number }, { targetRisePct: NumberInput }> {
+  return z.object({ targetRisePct: createNumberSchema(formatter, TARGET_RISE_PCT_RANGE) });
+}
+
+function TargetRiseForm({ bulk }: { bulk: LoggedStage }): ReactNode {
+  const formatter = useFormatter();
+  const runCommand = useRunCommand();
+  const { control, handleSubmit } = useValidatedForm(createTargetSchema, {
+    targetRisePct: createNumberInput(formatter, getTargetRisePct(bulk), 'percent'),
+  });
+  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+
+  async function saveTarget(targetRisePct: number | undefined): Promise<void> {
+    const { isSuccess } = await runCommand(setTargetRise, bulk, targetRisePct);
+    if (!isSuccess) return;
+    markSaved();
+    goBack();
+  }
+
+  return (
+    <Sheet
+      title={t('bulk.target.title')}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common.save')}
+          onPress={handleSubmit(({ targetRisePct }) => saveTarget(targetRisePct))}
+        />
+      }
+    >
+      <Text color="textSecondary">{t('bulk.target.hint')}</Text>
+      <FormNumberField
+        control={control}
+        name="targetRisePct"
+        quantity="percent"
+        label={t('bulk.target.field')}
+      />
+      {bulk.log.targetRisePct !== undefined && (
+        <Button
+          label={t('bulk.target.reset', {
+            target: formatter.formatPercent(suggestTargetRisePct(bulk)),
+          })}
+          onPress={() => saveTarget(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function TargetRiseSheet(): ReactNode {
+  return <BulkSheetBoundary>{(bulk) => <TargetRiseForm bulk={bulk} />}</BulkSheetBoundary>;
+}

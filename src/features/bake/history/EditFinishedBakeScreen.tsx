@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { saveFinishedBake } from '@/commands/bakes';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+import type { Bake, BakeReview } from '@/lib/bake';
+import { useFinishedBake } from '@/state/bakes';
+import { useRunCommand } from '@/state/useRunCommand';
+import { Button } from '@/ui/Button';
+import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { useValidatedForm } from '@/ui/form/useValidatedForm';
+import { goBack } from '@/ui/screen/goBack';
+import { StackHeader } from '@/ui/screen/Header';
+import { Screen } from '@/ui/screen/Screen';
+
+import { ReviewFields } from '../ReviewFields';
+import { createReviewSchema, createReviewValues } from '../reviewForm';
+
+function ReviewEditor({ bake }: { bake: Bake }): ReactNode {
+  const runCommand = useRunCommand();
+  const initialValues = createReviewValues(useFormatter(), bake);
+  const { control, handleSubmit } = useValidatedForm(createReviewSchema, initialValues);
+  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+
+  async function handleSave({ rating, ambientTempC, note }: BakeReview): Promise<void> {
+    const { isSuccess } = await runCommand(saveFinishedBake, {
+      ...bake,
+      rating,
+      ambientTempC,
+      note,
+    });
+    if (!isSuccess) return;
+    markSaved();
+    goBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader backIcon="close" overline={t('bake.finished.editTitle')} title={bake.name} />
+      }
+      footer={
+        <Button
+          variant="primary"
+          isGuardedOnMount
+          label={t('common.save')}
+          onPress={handleSubmit(handleSave)}
+        />
+      }
+    >
+      <ReviewFields control={control} category={bake.recipe.category} />
+    </Screen>
+  );
+}
+
+export function EditFinishedBakeScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useFinishedBake(id);
+  return <QueryBoundary query={query}>{(bake) => <ReviewEditor bake={bake} />}</QueryBoundary>;
+}

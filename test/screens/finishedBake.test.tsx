@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceBake, finishBake } from '@/commands/bakes';
+import { saveReading } from '@/commands/bulk';
+import { getTimeAfter } from '@test/clock';
+import { BULK_STAGE, seedRunningBake } from '@test/factories';
+import { fillField, pressButton, renderApp, selectOption } from '@test/renderApp';
+import { createTestServices } from '@test/testServices';
+
+beforeEach(async () => {
+  const services = createTestServices();
+  const { recipeId, bakeId } = await seedRunningBake(services, { stages: [BULK_STAGE] });
+  jest.setSystemTime(getTimeAfter(370));
+  await saveReading(
+    services,
+    { bake: { id: bakeId }, stageIndex: 0 },
+    { doughTempC: 22, risePct: 90 },
+  );
+  await advanceBake(services, { bakeId, stageIndex: 0, isSkipped: false });
+  await finishBake(services, bakeId, { rating: 5, note: 'Good ear' });
+  await renderApp({ services, url: `/recipes/${recipeId}` });
+});
+
+it('shows its planned and actual stage times and its readings', async () => {
+  await pressButton(/Good ear/);
+  for (const text of ['Planned 2 h', '6 h 10 min', 'Risen 90% · 22 °C']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('saves an edited review', async () => {
+  await pressButton(/Good ear/);
+  await pressButton('Edit rating and note');
+  await selectOption('3 stars');
+  await fillField('Note', '');
+  await pressButton('Save');
+  expect(screen.getByRole('heading', { name: '3 stars' })).toBeOnTheScreen();
+  expect(screen.queryByText('Good ear')).not.toBeOnTheScreen();
+});
+
+it('leaves the history when it is deleted', async () => {
+  await pressButton(/Good ear/);
+  await pressButton('Delete bake');
+  expect(screen.getByText(/^Your finished bakes/)).toBeOnTheScreen();
+});
+
+it('is recalled by the next bake of its recipe', async () => {
+  await pressButton('Start bake');
+  expect(screen.getByText('Your 5-star bake: 6 h 10 min at 22 °C')).toBeOnTheScreen();
+});
