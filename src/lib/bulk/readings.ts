@@ -1,5 +1,6 @@
 import type { DoughReading, StageLog } from '../bake';
 import type { NumberRange } from '../limits';
+import { calculateRisePct } from '../starter/cycles';
 
 export const DOUGH_RISE_PCT_RANGE: NumberRange = { quantity: 'percent', min: 0, max: 400 };
 export const DOUGH_HEIGHT_MM_RANGE: NumberRange = { quantity: 'millimetres', min: 1, max: 2000 };
@@ -23,9 +24,9 @@ export function getLatestValue(log: StageLog, field: 'doughTempC' | 'risePct'): 
   return listMeasurements(log, field).at(-1)?.value;
 }
 
-/** A fold can press the dough below `startHeightMm`, which counts as no rise. */
+/** Returns a whole percentage, because a dough's surface is too uneven for more precision. */
 export function convertHeightToRisePct(heightMm: number, startHeightMm: number): number {
-  return Math.max(0, Math.round((heightMm / startHeightMm - 1) * 100));
+  return Math.round(calculateRisePct(heightMm, startHeightMm));
 }
 
 export function removeReading({ readings = [] }: StageLog, loggedAt: number): DoughReading[] {
