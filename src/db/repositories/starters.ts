@@ -83,11 +83,17 @@ export async function listRecentLogs(tx: Transaction): Promise<StarterLog[]> {
     .orderBy(desc(starterLogs.loggedAt))
     .limit(1)
     .offset(RECENT_CYCLE_COUNT - 1);
+  // CROSS JOIN makes `starters` the outer loop, so the subquery runs per starter and not per log.
   const rows = await tx
     .select({ log: starterLogs })
     .from(starters)
-    .innerJoin(starterLogs, eq(starterLogs.starterId, starters.id))
-    .where(gte(starterLogs.loggedAt, sql`coalesce(${oldestFeedingTime}, 0)`))
+    .crossJoin(starterLogs)
+    .where(
+      and(
+        eq(starterLogs.starterId, starters.id),
+        gte(starterLogs.loggedAt, sql`coalesce(${oldestFeedingTime}, 0)`),
+      ),
+    )
     .orderBy(...CHRONOLOGICAL_ORDER);
   return rows.map(({ log }) => omitNulls(log));
 }

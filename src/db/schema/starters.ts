@@ -31,5 +31,8 @@ export const starterLogs = sqliteTable(
     risePct: real(),
     updatedAt: integer().notNull(),
   },
-  (table) => [index('starter_logs_timeline_index').on(table.starterId, table.type, table.loggedAt)],
+  (table) => [
+    index('starter_logs_timeline_index').on(table.starterId, table.type, table.loggedAt),
+    index('starter_logs_range_index').on(table.starterId, table.loggedAt),
+  ],
 );
