@@ -27,6 +27,8 @@ test('creates, feeds and measures a starter, and reads its graph by dragging', a
     await app.selectOption('Not yet');
     await app.selectOption('Rye');
     await app.pressButton('Save');
+    // The banner under the dialog has a button with the same name.
+    await expect(app.getText('Hear when your dough needs you')).toBeVisible();
     await app.pressButton('Allow alerts');
     await expect(app.getText('Ready for its first feeding')).toBeVisible();
   });
@@ -47,7 +49,7 @@ test('creates, feeds and measures a starter, and reads its graph by dragging', a
     ]) {
       await app.advanceMinutes(180);
       await app.pressButton('Log rise');
-      await app.fillField('New height', String(heightMm));
+      await app.fillField('Risen to', String(heightMm));
       await app.pressButton('Save rise');
       await expect(app.getControl('button', new RegExp(`^Risen ${expectedPct}%`))).toBeVisible();
     }

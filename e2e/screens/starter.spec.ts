@@ -36,7 +36,7 @@ test('a first starter', async ({ app, capture }) => {
   await app.pressButton('Save feeding');
   await capture('starter-one-feeding');
   await app.pressButton('Log rise');
-  await app.fillField('New height', '52');
+  await app.fillField('Risen to', '52');
   await app.pressButton('Save rise');
   await capture('starter-rise-baseline');
   await app.fillField('Start height', '40');

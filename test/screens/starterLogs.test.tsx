@@ -15,7 +15,7 @@ async function openStarter({ baselineMm, rise } = {}) {
 
 describe('a feeding', () => {
   beforeEach(async () => {
-    await openStarter();
+    await openStarter({ baselineMm: 40 });
     await pressButton('Log feeding');
   });
 
@@ -25,6 +25,11 @@ describe('a feeding', () => {
     expect(screen.getByRole('button', { name: 'Fed 1:5:5' })).toHaveTextContent(
       /20 \+ 100 \+ 100 g · 24 °C/,
     );
+  });
+
+  it('clears the copied baseline when the ratio changes', async () => {
+    await selectOption('1:5:5');
+    expect(screen.getByLabelText('Height in jar')).toHaveDisplayValue('');
   });
 
   it('shows the resulting hydration', async () => {
@@ -44,7 +49,7 @@ describe('a rise', () => {
   it('converts a height with the baseline of its feeding', async () => {
     await openStarter({ baselineMm: 40 });
     await pressButton('Log rise');
-    await fillField('New height', '70');
+    await fillField('Risen to', '70');
     await pressButton('Save rise');
     expect(screen.getByRole('button', { name: 'Risen 75%' })).toBeOnTheScreen();
   });
@@ -52,15 +57,15 @@ describe('a rise', () => {
   it('requires a baseline when the feeding has none', async () => {
     await openStarter();
     await pressButton('Log rise');
-    await fillField('New height', '70');
+    await fillField('Risen to', '70');
     await pressButton('Save rise');
-    expect(screen.getByText('Enter its height when fed')).toBeOnTheScreen();
+    expect(screen.getByText('Enter where it began')).toBeOnTheScreen();
   });
 
   it('refuses a height that is a rise of more than 500%', async () => {
     await openStarter({ baselineMm: 40 });
     await pressButton('Log rise');
-    await fillField('New height', '700');
+    await fillField('Risen to', '700');
     await pressButton('Save rise');
     expect(screen.getByText(/^That is a rise of more than 500%/)).toBeOnTheScreen();
   });

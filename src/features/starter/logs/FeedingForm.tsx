@@ -36,6 +36,12 @@ export function FeedingForm({
     createFeedingValues(formatter, initialFeeding, initialTime),
   );
 
+  // A height copied from the previous feeding does not hold for a different amount.
+  function handleRatioChange(): void {
+    const isHeightCopied = !editedLog && form.getValues('heightMm').exactValue !== undefined;
+    if (isHeightCopied) form.setValue('heightMm', { text: '' });
+  }
+
   return (
     <LogFormSheet kind="feeding" form={form} starterId={starterId} editedLog={editedLog}>
       <PastTimeField
@@ -46,7 +52,11 @@ export function FeedingForm({
         timeLabel={t('starter.feeding.time')}
         days={days}
       />
-      <FeedingWeightFields form={form} previousWeights={getFeedingWeights(previousFeeding)} />
+      <FeedingWeightFields
+        form={form}
+        previousWeights={getFeedingWeights(previousFeeding)}
+        onRatioChange={handleRatioChange}
+      />
       <FieldRow>
         <FormNumberField
           control={form.control}

@@ -56,11 +56,13 @@ function FeedingSummary({ weights, previousWeights }: FeedingSummaryProps): Reac
 
 interface FeedingWeightFieldsProps extends Pick<FeedingSummaryProps, 'previousWeights'> {
   form: UseFormReturn<FeedingValues, unknown, LogFormOutput>;
+  onRatioChange: () => void;
 }
 
 export function FeedingWeightFields({
   form: { control, setValue },
   previousWeights,
+  onRatioChange,
 }: FeedingWeightFieldsProps): ReactNode {
   const formatter = useFormatter();
   const inputs = useWatch({ control, name: WEIGHT_NAMES });
@@ -75,6 +77,7 @@ export function FeedingWeightFields({
       const input = createNumberInput(formatter, newWeights[name], 'weight');
       setValue(name, input, { shouldDirty: true, shouldValidate: true });
     }
+    onRatioChange();
   }
 
   return (

@@ -1,5 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import {
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
 
 import { deleteStarterLog, saveStarterLog, type StarterLogInput } from '@/commands/starterLogs';
 import { t } from '@/i18n/i18n';
@@ -47,8 +52,9 @@ export function LogFormSheet<Values extends FieldValues>({
     if (isSuccess) closeSheet();
   }
 
-  function handleInvalid(): void {
-    showToast({ icon: 'alert-circle', message: t('editor.errors.summary') });
+  // Other invalid fields take the focus. The time does not, and may be scrolled out of view.
+  function handleInvalid(errors: FieldErrors<Values>): void {
+    if (errors.loggedAt) showToast({ icon: 'alert-circle', message: t('editor.errors.summary') });
   }
 
   async function handleDelete(): Promise<void> {
