@@ -4,7 +4,7 @@ import { type Html, html } from '@/lib/html';
 
 import { PRINT_STYLES } from './printStyles';
 
-export interface PrintRow {
+interface PrintRow {
   name: string;
   description?: string;
   /** One for each number column. The last is printed large. */
@@ -38,7 +38,7 @@ function renderValues(values: string[]): Html[] {
 function renderRow({ name, description, values }: PrintRow): Html {
   return html`<tr>
     <td class="checkbox"></td>
-    <td>${name}${description && html`<div class="caption">${description}</div>`}</td>
+    <td>${name}${description && html`<div class="caption multiline">${description}</div>`}</td>
     ${renderValues(values)}
   </tr>`;
 }
@@ -49,7 +49,7 @@ export function renderPrintTable({ title, valueLabels, rows, totalValues }: Prin
   const totalRow =
     totalValues &&
     html`<tr class="total">
-      <td colspan="2">${t('production.print.total')}</td>
+      <td colspan="2">${t('production.builds.total')}</td>
       ${renderValues(totalValues)}
     </tr>`;
 
@@ -86,10 +86,12 @@ export function renderPrintDocument({ title, subtitle, stats, body }: PrintDocum
         <header>
           <h1>${title}</h1>
           <p class="secondary">${subtitle}</p>
-          <dl>${stats.filter((stat) => stat !== false).map(renderStat)}</dl>
+          <div class="summary">
+            <dl>${stats.filter((stat) => stat !== false).map(renderStat)}</dl>
+            <span class="caption trailing">${t('common.printFooter')}</span>
+          </div>
         </header>
         ${body}
-        <footer class="secondary">${t('common.printFooter')}</footer>
       </body>
     </html>`.markup;
 }

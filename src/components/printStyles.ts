@@ -22,14 +22,10 @@ export const PRINT_STYLES = html`<style>
     padding-bottom: 10pt;
     border-bottom: 4pt solid ${accent};
   }
-  footer {
-    margin-top: 14pt;
-    font-size: 8.5pt;
-    break-before: avoid;
-  }
   h1,
   h2,
   h3 {
+    display: flex;
     margin: 0;
     line-height: 1.2;
     break-after: avoid;
@@ -48,6 +44,10 @@ export const PRINT_STYLES = html`<style>
   }
   p {
     margin: 3pt 0;
+  }
+  .summary {
+    display: flex;
+    align-items: flex-end;
   }
   dl {
     display: flex;
@@ -102,7 +102,7 @@ export const PRINT_STYLES = html`<style>
     width: 1%;
     padding-left: 12pt;
     text-align: right;
-    white-space: nowrap;
+    white-space: pre;
     font-variant-numeric: tabular-nums;
   }
   td.number:last-child {
@@ -121,9 +121,22 @@ export const PRINT_STYLES = html`<style>
     column-gap: 24pt;
     align-items: start;
   }
+  .stage {
+    display: grid;
+    grid-template-columns: 120pt 1fr;
+    column-gap: 14pt;
+    padding: 3pt 0;
+    border-bottom: 0.75pt solid ${divider};
+    break-inside: avoid;
+  }
   .trailing {
-    float: right;
-    margin-left: 12pt;
+    margin-left: auto;
+    padding-left: 16pt;
+    white-space: nowrap;
+  }
+  .underlined {
+    padding-bottom: 4pt;
+    border-bottom: 2.5pt solid ${accent};
   }
   .secondary {
     color: ${textSecondary};

@@ -1,23 +1,41 @@
-import { renderPrintDocument } from '@/components/printDocument';
-import { renderFormulaTables } from '@/components/printFormula';
+import { renderPrintDocument, renderPrintTable } from '@/components/printDocument';
 import { formatApproximateDuration, formatDurationMin } from '@/i18n/durations';
 import type { Formatter } from '@/i18n/formatter';
 import { t } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
 import { describeFormulaBasis, describeStageReminders, formatScaleFactor } from '@/i18n/recipeText';
-import { calculateFormula } from '@/lib/formula';
+import { calculateBakersPct, calculateFormula, groupIngredients } from '@/lib/formula';
 import { type Html, html } from '@/lib/html';
-import { getTotalDurationMin, type RecipeContent, type Stage } from '@/lib/recipe';
+import { listFinalMixWeights } from '@/lib/production/finalMix';
+import { getTotalDurationMin, type Ingredient, type RecipeContent, type Stage } from '@/lib/recipe';
 import { scaleRecipe } from '@/lib/scaling';
 
 function renderFormula(formatter: Formatter, recipe: RecipeContent): Html {
-  const basisLines = describeFormulaBasis(
-    formatter,
-    calculateFormula(recipe.ingredients, recipe.stages),
-  );
+  const formula = calculateFormula(recipe.ingredients, recipe.stages);
+  const { preferments, excluded } = groupIngredients(recipe);
+  const finalMixTitle = t(preferments.length > 0 ? 'recipes.formula.finalMix' : 'recipes.dough');
+
+  function formatBakersPct(grams: number): string {
+    const bakersPct = calculateBakersPct(grams, formula.totalFlourGrams);
+    return bakersPct === undefined ? '' : formatter.formatPercent(bakersPct);
+  }
+
+  function renderGroup(title: string, rows: Pick<Ingredient, 'name' | 'grams'>[]): Html {
+    return renderPrintTable({
+      title,
+      valueLabels: [formatter.getUnitLabel('percent'), t('production.print.weight')],
+      rows: rows.map(({ name, grams }) => ({
+        name,
+        values: [formatBakersPct(grams), formatter.formatWeight(grams)],
+      })),
+    });
+  }
+
   return html`<h2>${t('recipes.sections.formula')}</h2>
-    ${renderFormulaTables(formatter, recipe)}
-    ${basisLines.map((line) => html`<p class="caption">${line}</p>`)}`;
+    ${preferments.map(({ stage, ingredients }) => renderGroup(stage.title, ingredients))}
+    ${renderGroup(finalMixTitle, listFinalMixWeights(recipe))}
+    ${renderGroup(t('recipes.formula.excluded'), excluded)}
+    ${describeFormulaBasis(formatter, formula).map((line) => html`<p class="caption">${line}</p>`)}`;
 }
 
 function renderEquipment(equipment: string): Html {
@@ -33,13 +51,15 @@ function renderStage(formatter: Formatter, stage: Stage, index: number): Html {
     preheatLeadMin !== undefined &&
       t('recipes.stages.preheat', { lead: formatDurationMin(preheatLeadMin) }),
   );
-  return html`<div class="unbroken">
-    <h3>
-      <span class="trailing">${durationMin > 0 && formatDurationMin(durationMin)}</span>
-      ${String(index + 1)}. ${title}
-    </h3>
-    <p class="multiline">${instructions}</p>
-    <p class="caption">${reminders}</p>
+  return html`<div class="stage">
+    <p>
+      <b>${String(index + 1)}. ${title}</b
+      ><br />${durationMin > 0 && formatDurationMin(durationMin)}
+    </p>
+    <div>
+      <p class="multiline">${instructions}</p>
+      <p class="caption">${reminders}</p>
+    </div>
   </div>`;
 }
 
@@ -82,11 +102,7 @@ export function renderRecipeDocument(
         value: formatApproximateDuration(durationMin),
       },
     ],
-    body: html`<div class="${stages.length > 0 && 'columns'}">
-      <section>
-        ${renderFormula(formatter, scaledRecipe)} ${equipment && renderEquipment(equipment)}
-      </section>
-      <section>${stages.length > 0 && renderStages(formatter, scaledRecipe)}</section>
-    </div>`,
+    body: html`${renderFormula(formatter, scaledRecipe)} ${equipment && renderEquipment(equipment)}
+    ${stages.length > 0 && renderStages(formatter, scaledRecipe)}`,
   });
 }
