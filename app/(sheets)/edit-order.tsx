@@ -1,0 +1,1 @@
+export { EditOrderSheet as default } from '@/features/production/OrderForm';

@@ -1,0 +1,1 @@
+export { EditProductionSheet as default } from '@/features/production/SheetSettingsForm';

@@ -1,0 +1,1 @@
+export { NewProductionSheet as default } from '@/features/production/SheetSettingsForm';

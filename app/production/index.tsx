@@ -1,0 +1,1 @@
+export { ProductionListScreen as default } from '@/features/production/ProductionListScreen';
