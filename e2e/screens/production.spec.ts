@@ -1,0 +1,73 @@
+import { test } from '../support/fixtures';
+
+test('production sheet forms and empty states', async ({ app, capture }) => {
+  await app.launch('/production');
+  await capture('production-empty');
+  await app.pressButton('Create a sheet');
+  await app.fillField('Mixer holds', '15');
+  await app.pressButton('Create sheet');
+  await capture('production-settings-error');
+  await app.fillField('Name', 'Friday shop');
+  await app.fillField('Loss', '2');
+  await app.fillField('Mixer holds', '15000');
+  await capture('production-settings');
+  await app.pressButton('Create sheet');
+  await capture('production-no-orders');
+  await app.pressButton('Add order');
+  await capture('production-no-recipes');
+
+  await app.runDevControl('Data', 'Load sample data');
+  await app.pressButton('Allow alerts');
+  await app.launch('/production');
+  await capture('production-list');
+  await app.pressButton(/^Friday shop/);
+  await app.pressButton('Add order');
+  await capture('production-order-recipe');
+  await app.pressButton(/^Neapolitan pizza/);
+  await app.fillField('Pieces', '60');
+  await app.fillField('Each', '250');
+  await capture('production-order');
+  await app.pressButton('Save order');
+  await app.selectOption('Build ahead');
+  await capture('production-no-builds');
+  await app.selectOption('Orders');
+  await app.pressButton(/^Edit 60/);
+  await app.fillField('Pieces', '60000');
+  await app.pressButton('Save order');
+  await capture('production-too-many-batches');
+});
+
+test('production sheet and its batches', async ({ app, capture }) => {
+  await app.runDevControl('Data', 'Load sample data');
+  await app.pressButton('Allow alerts');
+  await app.launch('/production/saturday-market');
+  await capture('production-sheet');
+  await app.selectOption('Build ahead');
+  await capture('production-sheet-builds');
+  await app.selectOption('Totals');
+  await capture('production-sheet-totals');
+  await app.selectOption('Orders');
+  await app.pressButton(/^Country sourdough/);
+  await capture('production-batch');
+  await app.pressButton('Start batch 1');
+  await app.getText('Country sourdough (batch 1)').waitFor();
+  await app.pressButton('Back');
+  await capture('production-batch-started');
+  await app.pressButton('Back');
+  await capture('production-sheet-started');
+  await app.pressButton('More options');
+  await capture('production-sheet-menu');
+
+  await app.launch('/production/saturday-market/baguettes');
+  await app.selectOption('Batch 2');
+  await capture('production-batch-carry');
+  await app.getText('Built the preferment ahead?').scrollIntoViewIfNeeded();
+  await capture('production-batch-preferment');
+  await app.launch('/production/long-text');
+  await capture('production-sheet-long-text');
+  await app.pressButton(/^Edit 12/);
+  await capture('production-sheet-deleted-recipe');
+  await app.pressButton('Close');
+  await app.pressButton(/^Saturday market slow/);
+  await capture('production-batch-long-text');
+});
