@@ -9,11 +9,15 @@ import { normalizeSearchText } from './search';
 const catalogEntrySchema = z.object({
   name: z.string(),
   aliases: z.array(z.string()).default([]),
+  /** Endings of German compounds: "mehl" matches "Roggenvollkornmehl". */
+  suffixes: z.array(z.string()).default([]),
   role: z.enum(INGREDIENT_ROLES),
   hydrationPct: z.number().optional(),
   waterContentPct: z.number().optional(),
   gramsPerCup: z.number().optional(),
   gramsPerPiece: z.number().optional(),
+  gramsPerPacket: z.number().optional(),
+  isUsuallyTopping: z.boolean().optional(),
 });
 
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
@@ -33,6 +37,9 @@ const PHRASES = [
   ...INGREDIENT_CATALOG.map((entry) => ({ entry, phrase: padWords(entry.name) })),
   ...INGREDIENT_CATALOG.flatMap((entry) =>
     entry.aliases.map((alias) => ({ entry, phrase: padWords(alias) })),
+  ),
+  ...INGREDIENT_CATALOG.flatMap((entry) =>
+    entry.suffixes.map((suffix) => ({ entry, phrase: padWords(suffix).trimStart() })),
   ),
 ];
 
