@@ -1,13 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { sharePdf, shareText } from '@/commands/documents';
 import { createRecipe, deleteRecipe } from '@/commands/recipes';
+import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { appendNameSuffix, type Recipe } from '@/lib/recipe';
+import { formatSharedText } from '@/lib/recipeImport/sharedText/formatSharedText';
+import { scaleRecipe } from '@/lib/scaling';
 import { useRunCommand } from '@/state/useRunCommand';
 import { IconButton } from '@/ui/IconButton';
 import { useOverlay } from '@/ui/overlay/useOverlay';
 import { goBack } from '@/ui/screen/goBack';
+
+import { renderRecipeDocument } from './recipeDocument';
 
 interface RecipeMenuButtonProps {
   recipe: Recipe;
@@ -15,7 +21,12 @@ interface RecipeMenuButtonProps {
   activeBakeCount: number;
 }
 
-export function RecipeMenuButton({ recipe, activeBakeCount }: RecipeMenuButtonProps): ReactNode {
+export function RecipeMenuButton({
+  recipe,
+  scaleFactor,
+  activeBakeCount,
+}: RecipeMenuButtonProps): ReactNode {
+  const formatter = useFormatter();
   const runCommand = useRunCommand();
   const { showDialog, showMenu, showToast } = useOverlay();
 
@@ -27,6 +38,14 @@ export function RecipeMenuButton({ recipe, activeBakeCount }: RecipeMenuButtonPr
     if (copyId === undefined) return;
     router.push(`/recipes/${copyId}`);
     showToast({ icon: 'copy', message: t('recipes.duplicated') });
+  }
+
+  function handleShareText(): void {
+    void runCommand(shareText, formatSharedText(formatter, scaleRecipe(recipe, scaleFactor)));
+  }
+
+  function handleSharePdf(): void {
+    void runCommand(sharePdf, recipe.name, renderRecipeDocument(formatter, recipe, scaleFactor));
   }
 
   async function handleDelete(): Promise<void> {
@@ -59,6 +78,8 @@ export function RecipeMenuButton({ recipe, activeBakeCount }: RecipeMenuButtonPr
           onPress: () => router.push({ pathname: '/new-note', params: { recipeId: recipe.id } }),
         },
         { icon: 'copy-outline', label: t('recipes.actions.duplicate'), onPress: handleDuplicate },
+        { icon: 'share-outline', label: t('share.asText'), onPress: handleShareText },
+        { icon: 'print-outline', label: t('share.asPdf'), onPress: handleSharePdf },
         {
           icon: 'trash-outline',
           label: t('recipes.actions.delete'),

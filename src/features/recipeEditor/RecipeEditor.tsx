@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 
+import { createRecipeWithNote } from '@/commands/pastedRecipes';
 import { createRecipe, updateRecipe } from '@/commands/recipes';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { CATEGORIES, type RecipeContent } from '@/lib/recipe';
+import type { ImportedRecipe } from '@/lib/recipeImport/importedRecipe';
 import { useRunCommand } from '@/state/useRunCommand';
 import { FieldRow } from '@/ui/form/FieldRow';
 import { FormChipGroup, FormNumberField, FormTextField } from '@/ui/form/FormFields';
@@ -22,6 +24,8 @@ import { createRecipeValues, type RecipeDraft } from './form/formValues';
 import { createRecipeSchema } from './form/recipeSchema';
 import { FormulaPreviewProvider } from './FormulaPreview';
 import { IngredientsSection } from './ingredients/IngredientsSection';
+import { formatPasteNote } from './paste/pastedDraft';
+import { PasteSummary, UnparsedLinesSection } from './paste/PasteSummary';
 import { StagesSection } from './stages/StagesSection';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
@@ -33,19 +37,25 @@ interface RecipeEditorProps {
   draft: RecipeDraft;
   /** The recipe to update. Without it, saving creates a recipe and opens it. */
   recipeId?: string;
+  /** The parser's result, when `draft` comes from pasted text. */
+  pastedRecipe?: ImportedRecipe;
 }
 
-export function RecipeEditor({ draft, recipeId }: RecipeEditorProps): ReactNode {
+export function RecipeEditor({ draft, recipeId, pastedRecipe }: RecipeEditorProps): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
   const { showToast } = useOverlay();
   const [initialValues] = useState(() => createRecipeValues(formatter, draft));
   const form = useValidatedForm(createRecipeSchema, initialValues);
   const { control, handleSubmit } = form;
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const markSaved = useDiscardGuard(
+    useFormState({ control }).isDirty || pastedRecipe !== undefined,
+  );
 
   async function handleCreate(content: RecipeContent): Promise<void> {
-    const { value: newId } = await runCommand(createRecipe, content);
+    const { value: newId } = pastedRecipe
+      ? await runCommand(createRecipeWithNote, content, formatPasteNote(pastedRecipe))
+      : await runCommand(createRecipe, content);
     if (newId === undefined) return;
     markSaved();
     router.replace(`/recipes/${newId}`);
@@ -69,13 +79,17 @@ export function RecipeEditor({ draft, recipeId }: RecipeEditorProps): ReactNode 
         <Screen
           header={
             recipeId === undefined ? (
-              <StackHeader backIcon="close" title={t('editor.new')} />
+              <StackHeader
+                backIcon="close"
+                title={t(pastedRecipe ? 'paste.editorTitle' : 'editor.new')}
+              />
             ) : (
               <StackHeader backIcon="close" overline={t('editor.edit')} title={draft.name} />
             )
           }
           footer={<EditorFooter onSave={handleSave} />}
         >
+          {pastedRecipe && <PasteSummary unparsedLines={pastedRecipe.unparsedLines} />}
           <FormTextField
             control={control}
             name="name"
@@ -90,6 +104,7 @@ export function RecipeEditor({ draft, recipeId }: RecipeEditorProps): ReactNode 
             options={CATEGORY_OPTIONS}
           />
           <IngredientsSection />
+          {pastedRecipe && <UnparsedLinesSection unparsedLines={pastedRecipe.unparsedLines} />}
           <StagesSection />
           <Section title={t('editor.details')}>
             <FieldRow>

@@ -3,14 +3,8 @@ import { useFormContext, type UseFormReturn } from 'react-hook-form';
 
 import type { Formatter } from '@/i18n/formatter';
 import { createNumberInput, type NumberInput } from '@/i18n/numberInput';
-import type {
-  Category,
-  Ingredient,
-  IngredientRole,
-  RecipeContent,
-  Stage,
-  StageKind,
-} from '@/lib/recipe';
+import type { Category, IngredientRole, RecipeContent, StageKind } from '@/lib/recipe';
+import type { ImportedIngredient, ImportedStage, Review } from '@/lib/recipeImport/importedRecipe';
 import { MIN_PER_HOUR } from '@/lib/time';
 
 const DEFAULT_TOTAL_FLOUR_GRAMS = 1000;
@@ -28,6 +22,8 @@ export interface IngredientValues extends Record<EntryMode, NumberInput> {
   isExcludedFromDough: boolean;
   /** Empty when the baker has not chosen a stage. */
   stageId: string;
+  /** Set on a pasted estimate, and null once the baker has confirmed it. */
+  review?: Review | null;
 }
 
 export interface StageValues {
@@ -44,6 +40,7 @@ export interface StageValues {
   reminderLabel: string;
   preheatLeadMin: NumberInput;
   lessonId: string;
+  review?: Review | null;
 }
 
 export interface RecipeValues {
@@ -63,7 +60,8 @@ export interface RecipeValues {
 
 /** A recipe whose ingredients may still lack a weight. */
 export interface RecipeDraft extends Omit<RecipeContent, 'ingredients'> {
-  ingredients: (Omit<Ingredient, 'grams'> & { grams?: number })[];
+  ingredients: (Omit<ImportedIngredient, 'grams'> & { grams?: number })[];
+  stages: ImportedStage[];
 }
 
 export function useRecipeForm(): UseFormReturn<RecipeValues, unknown, RecipeContent> {
@@ -84,10 +82,11 @@ export function createIngredientValues(
     waterContent: createNumberInput(formatter, ingredient.waterContentPct, 'percent'),
     isExcludedFromDough: ingredient.isExcludedFromDough ?? false,
     stageId: ingredient.stageId ?? '',
+    review: ingredient.review,
   };
 }
 
-export function createStageValues(formatter: Formatter, stage: Stage): StageValues {
+export function createStageValues(formatter: Formatter, stage: ImportedStage): StageValues {
   return {
     rowId: stage.id,
     kind: stage.kind,
@@ -105,6 +104,7 @@ export function createStageValues(formatter: Formatter, stage: Stage): StageValu
     reminderLabel: stage.reminderLabel ?? '',
     preheatLeadMin: createNumberInput(formatter, stage.preheatLeadMin, 'minutes'),
     lessonId: stage.lessonId ?? '',
+    review: stage.review,
   };
 }
 

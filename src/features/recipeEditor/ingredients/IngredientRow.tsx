@@ -15,6 +15,7 @@ import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 import { getCatalogDefaults, hasCatalogDefaults } from '../form/catalogDefaults';
 import { type EntryMode, useRecipeForm } from '../form/formValues';
+import { ReviewMark } from '../ReviewMark';
 import { IngredientAmount } from './IngredientAmount';
 import { IngredientDetails } from './IngredientDetails';
 import { IngredientSummary } from './IngredientSummary';
@@ -64,36 +65,38 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
     focusAmount();
   }
 
-  const nameField = (
-    <TextField
-      ref={ref}
-      isInline
-      isBorderless
-      label={t('editor.ingredientName', { position: index + 1 })}
-      placeholder={t('editor.ingredientPlaceholder')}
-      value={name}
-      error={errors?.name?.message}
-      enterKeyHint="next"
-      submitBehavior="submit"
-      onChangeText={handleNameChange}
-      onSubmitEditing={focusAmount}
-      onBlur={onBlur}
-    />
+  const description = (
+    <Column>
+      <TextField
+        ref={ref}
+        isInline
+        isBorderless
+        label={t('editor.ingredientName', { position: index + 1 })}
+        placeholder={t('editor.ingredientPlaceholder')}
+        value={name}
+        error={errors?.name?.message}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={handleNameChange}
+        onSubmitEditing={focusAmount}
+        onBlur={onBlur}
+      />
+      <IngredientSummary
+        index={index}
+        name={displayName}
+        entryMode={entryMode}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </Column>
   );
 
   return (
     <Column gap="sm" style={styles.row}>
-      {isCompact && nameField}
+      {isCompact && description}
       <Row style={styles.controls}>
         <Column flex={1} style={styles.description}>
-          {!isCompact && nameField}
-          <IngredientSummary
-            index={index}
-            name={displayName}
-            entryMode={entryMode}
-            isExpanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
+          {!isCompact && description}
         </Column>
         <IngredientAmount
           index={index}
@@ -121,6 +124,7 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
       )}
       <FieldError message={errors?.name?.message} />
       <FieldError message={errors?.[entryMode]?.message} />
+      <ReviewMark path={path} name={displayName} />
       {isExpanded && <IngredientDetails index={index} />}
     </Column>
   );

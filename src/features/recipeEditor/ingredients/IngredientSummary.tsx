@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/i18n/FormatterProvider';
@@ -11,13 +12,15 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import type { EntryMode } from '../form/formValues';
+import { type EntryMode, useRecipeForm } from '../form/formValues';
 import { useFormulaPreview } from '../FormulaPreview';
 
-/** The role and the amount that is not being typed: "Starter at 100% · 20%". */
+/** The row's preferment, its role and the amount that is not being typed: "Levain · Flour · 12%". */
 function useSummaryText(index: number, entryMode: EntryMode): string {
   const { formatPercent, formatWeight } = useFormatter();
   const { ingredients, formula } = useFormulaPreview();
+  const { control } = useRecipeForm();
+  const stages = useWatch({ control, name: 'stages' });
   const ingredient = ingredients[index];
   if (!ingredient) return '';
 
@@ -28,7 +31,11 @@ function useSummaryText(index: number, entryMode: EntryMode): string {
     entryMode === 'percent'
       ? formatWeight(grams)
       : bakersPct !== undefined && formatPercent(bakersPct);
+  const preferment = stages.find(
+    ({ kind, rowId }) => kind === 'preferment' && rowId === ingredient.stageId,
+  );
   return joinDetails(
+    preferment?.title,
     hasOwnHydration(role)
       ? t('editor.roleAtHydration', { role: roleName, pct: formatPercent(hydrationPct) })
       : roleName,

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/ListRow';
 
 import { useRecipeForm } from '../form/formValues';
 import { createStageSchema } from '../form/stageSchema';
+import { ReviewMark } from '../ReviewMark';
 import { StageFields } from './StageFields';
 
 interface StageRowProps {
@@ -62,6 +63,7 @@ export function StageRow({ index, onMenuPress }: StageRowProps): ReactNode {
           onPress={() => onMenuPress(index, title)}
         />
       </Row>
+      <ReviewMark path={`stages.${index}`} name={title} />
       {isExpanded && <StageFields index={index} kind={values.kind} title={title} />}
     </Column>
   );

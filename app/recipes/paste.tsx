@@ -1,0 +1,1 @@
+export { PasteRecipeScreen as default } from '@/features/recipeEditor/paste/PasteRecipeScreen';
