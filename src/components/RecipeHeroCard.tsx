@@ -13,7 +13,7 @@ import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
-import { CATEGORY_ILLUSTRATIONS } from './recipeAppearance';
+import { getRecipeIllustration } from './recipeAppearance';
 
 export function RecipeHeroCard({ recipe }: { recipe: RecipeContent }): ReactNode {
   const { formatPercent, formatWeight } = useFormatter();
@@ -34,9 +34,7 @@ export function RecipeHeroCard({ recipe }: { recipe: RecipeContent }): ReactNode
             {recipe.name}
           </Text>
         </Column>
-        {!isCompact && (
-          <Illustration name={CATEGORY_ILLUSTRATIONS[recipe.category].name} size={96} />
-        )}
+        {!isCompact && <Illustration name={getRecipeIllustration(recipe).name} size={96} />}
       </Row>
       <Divider isStrong />
       <Row gap="md" justify="space-between" isWrapping>

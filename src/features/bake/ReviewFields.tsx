@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { t } from '@/i18n/i18n';
 import type { BakeReview } from '@/lib/bake';
-import type { Category } from '@/lib/recipe';
+import type { RecipeContent } from '@/lib/recipe';
 import { HighlightCard } from '@/ui/Card';
 import { FormNumberField, FormTextField } from '@/ui/form/FormFields';
 import { Illustration } from '@/ui/Illustration';
@@ -16,16 +16,16 @@ import type { ReviewValues } from './reviewForm';
 
 interface ReviewFieldsProps {
   control: Control<ReviewValues, unknown, BakeReview>;
-  category: Category;
+  recipe: RecipeContent;
 }
 
-export function ReviewFields({ control, category }: ReviewFieldsProps): ReactNode {
+export function ReviewFields({ control, recipe }: ReviewFieldsProps): ReactNode {
   const { field: rating } = useController({ control, name: 'rating' });
   return (
     <>
       <HighlightCard tone="accent">
         <Column gap="xs" align="center">
-          <Illustration name={CATEGORY_ILLUSTRATIONS[category].name} size={104} />
+          <Illustration name={getRecipeIllustration(recipe).name} size={104} />
           <Text role="heading" variant="title" align="center">
             {t('bake.review.title')}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { finishBake } from '@/commands/bakes';
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { Bake, BakeReview } from '@/lib/bake';
@@ -30,7 +30,6 @@ export function ReviewScreen({ bake }: { bake: Bake }): ReactNode {
   );
   const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
   const hasRecipe = bake.recipeId !== undefined;
-  const { category } = bake.recipe;
 
   async function handleSave(review: BakeReview): Promise<void> {
     const { isSuccess } = await runCommand(finishBake, bake.id, review);
@@ -53,11 +52,11 @@ export function ReviewScreen({ bake }: { bake: Bake }): ReactNode {
       }
     >
       {hasRecipe ? (
-        <ReviewFields control={control} category={category} />
+        <ReviewFields control={control} recipe={bake.recipe} />
       ) : (
         <EmptyState
           tone="accent"
-          illustration={CATEGORY_ILLUSTRATIONS[category].name}
+          illustration={getRecipeIllustration(bake.recipe).name}
           title={t('bake.review.noRecipeTitle')}
           message={t('bake.review.noRecipeMessage')}
         />

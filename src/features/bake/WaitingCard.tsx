@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { formatCountdown } from '@/i18n/durations';
 import { t } from '@/i18n/i18n';
 import { lowercaseFirstLetter } from '@/i18n/timerEventText';
@@ -60,9 +60,7 @@ export function WaitingCard({ bake, stage, timer }: ActiveBake & { stage: Stage 
               : t('bake.lastStage')}
           </Text>
         </Column>
-        {!isCompact && (
-          <Illustration name={CATEGORY_ILLUSTRATIONS[bake.recipe.category].name} size={96} />
-        )}
+        {!isCompact && <Illustration name={getRecipeIllustration(bake.recipe).name} size={96} />}
       </Row>
     </HighlightCard>
   );

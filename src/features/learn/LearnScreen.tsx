@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { t } from '@/i18n/i18n';
+import type { Ownership } from '@/lib/learn/ownership';
 import { useOwnership, usePackPrices } from '@/state/purchases';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -18,15 +19,17 @@ const FILTER_OPTIONS = LEARN_FILTERS.map((value) => ({
   label: t(`learn.filters.${value}`),
 }));
 
-export function LearnScreen(): ReactNode {
-  const ownershipQuery = useOwnership();
+function LearnHeader(): ReactNode {
+  return <TabHeader title={t('learn.title')} overline={t('learn.overline')} />;
+}
+
+function LearnList({ ownership }: { ownership: Ownership }): ReactNode {
   const prices = usePackPrices();
   const [selectedFilter, setSelectedFilter] = useState<LearnFilter>('all');
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const filter = query === '' ? selectedFilter : 'glossary';
   const rows = buildLearnRows(filter, query);
-  const header = <TabHeader title={t('learn.title')} overline={t('learn.overline')} />;
 
   function handleSelectFilter(nextFilter: LearnFilter): void {
     setSearchText('');
@@ -34,55 +37,60 @@ export function LearnScreen(): ReactNode {
   }
 
   return (
-    <QueryBoundary query={ownershipQuery} header={header}>
-      {(ownership) => (
-        <ListScreen
-          header={
-            <>
-              {header}
-              <SearchField
-                label={t('learn.glossary.search')}
-                value={searchText}
-                onChange={setSearchText}
-              />
-              {query === '' && (
-                <ChipGroup
-                  label={t('learn.filter')}
-                  layout="scroll"
-                  options={FILTER_OPTIONS}
-                  value={filter}
-                  onChange={handleSelectFilter}
-                />
-              )}
-            </>
-          }
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={({ item }) => (
-            <LearnListRow
-              row={item}
-              ownership={ownership}
-              prices={prices}
-              onSelectFilter={handleSelectFilter}
+    <ListScreen
+      header={
+        <>
+          <LearnHeader />
+          <SearchField
+            label={t('learn.glossary.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          {query === '' && (
+            <ChipGroup
+              label={t('learn.filter')}
+              layout="scroll"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={handleSelectFilter}
             />
           )}
-          scrollResetKey={`${filter}:${query}`}
-          tabIndex={0}
-          ListEmptyComponent={
-            <EmptyState
-              illustration="jar"
-              title={t('learn.glossary.noMatch.title')}
-              message={t('learn.glossary.noMatch.message')}
-            >
-              <Button
-                label={t('learn.glossary.noMatch.action')}
-                onPress={() => handleSelectFilter('glossary')}
-              />
-            </EmptyState>
-          }
+        </>
+      }
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => (
+        <LearnListRow
+          row={item}
+          ownership={ownership}
+          prices={prices}
+          onSelectFilter={handleSelectFilter}
         />
       )}
+      scrollResetKey={`${filter}:${query}`}
+      tabIndex={0}
+      ListEmptyComponent={
+        <EmptyState
+          illustration="jar"
+          title={t('learn.glossary.noMatch.title')}
+          message={t('learn.glossary.noMatch.message')}
+        >
+          <Button
+            label={t('learn.glossary.noMatch.action')}
+            onPress={() => handleSelectFilter('glossary')}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function LearnScreen(): ReactNode {
+  const query = useOwnership();
+  return (
+    <QueryBoundary query={query} header={<LearnHeader />}>
+      {(ownership) => <LearnList ownership={ownership} />}
     </QueryBoundary>
   );
 }

@@ -4,31 +4,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeGuidedRecipe } from '@/components/learn/describeGuidedRecipe';
 import { LessonThumbnail } from '@/components/learn/LessonThumbnail';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { t } from '@/i18n/i18n';
 import { listGuidedRecipes } from '@/lib/learn/guidedRecipes';
 import { LESSONS } from '@/lib/learn/lessons';
 import { spacing } from '@/theme/tokens';
 import { ListCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { IllustrationTile } from '@/ui/Illustration';
 import { Column } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
+const THUMBNAIL_WIDTH = 72;
+
 interface PackItemRowProps {
   title: string;
   details: string;
   summary: string;
-  thumbnail?: ReactNode;
+  thumbnail: ReactNode;
   /** Undefined while the pack is locked. */
   href: Href | undefined;
 }
 
 function PackItemRow({ title, details, summary, thumbnail, href }: PackItemRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
-      {thumbnail}
+      {!isCompact && thumbnail}
       <Column flex={1}>
         <Text variant="bodyBold">{title}</Text>
         <Text variant="captionBold" color="premium">
@@ -51,7 +56,6 @@ function PackItemRow({ title, details, summary, thumbnail, href }: PackItemRowPr
 }
 
 export function PackContents({ packId, isOwned }: { packId: string; isOwned: boolean }): ReactNode {
-  const isCompact = useIsCompactLayout();
   return (
     <>
       <Section title={t('learn.recipe.section')}>
@@ -62,6 +66,9 @@ export function PackContents({ packId, isOwned }: { packId: string; isOwned: boo
               title={recipe.name}
               details={describeGuidedRecipe(recipe)}
               summary={recipe.summary}
+              thumbnail={
+                <IllustrationTile {...getRecipeIllustration(recipe)} size={THUMBNAIL_WIDTH} />
+              }
               href={isOwned ? `/guided-recipes/${recipe.id}` : undefined}
             />
           ))}
@@ -75,7 +82,7 @@ export function PackContents({ packId, isOwned }: { packId: string; isOwned: boo
               title={lesson.title}
               details={t(`learn.lesson.kinds.${lesson.kind}`)}
               summary={lesson.summary}
-              thumbnail={!isCompact && <LessonThumbnail lessonId={lesson.id} width={92} />}
+              thumbnail={<LessonThumbnail lessonId={lesson.id} width={THUMBNAIL_WIDTH} />}
               href={isOwned ? `/lessons/${lesson.id}` : undefined}
             />
           ))}

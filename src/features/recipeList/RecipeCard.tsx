@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IllustratedCard } from '@/components/IllustratedCard';
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { formatApproximateDuration } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -21,7 +21,7 @@ export function RecipeCard({ summary }: { summary: RecipeSummary }): ReactNode {
 
   return (
     <IllustratedCard
-      illustration={CATEGORY_ILLUSTRATIONS[category]}
+      illustration={getRecipeIllustration(summary)}
       title={name}
       subtitle={joinDetails(
         t(`recipes.categories.${category}`),

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { deleteQuickTimer, updateTimer } from '@/commands/timers';
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useAdvanceBake } from '@/components/timer/useAdvanceBake';
 import { useDueText } from '@/components/timer/useDueText';
 import { t } from '@/i18n/i18n';
@@ -68,10 +68,7 @@ export function DueCard({ entry, timer, event }: EntryEvent): ReactNode {
             <Text variant="bodyBold">{entry.name}</Text>
           </Column>
           {!isCompact && (
-            <Illustration
-              name={CATEGORY_ILLUSTRATIONS[entry.bake?.recipe.category ?? 'other'].name}
-              size={84}
-            />
+            <Illustration name={getRecipeIllustration(entry.bake?.recipe).name} size={84} />
           )}
         </Row>
       </Touchable>

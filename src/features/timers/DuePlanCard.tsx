@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { startPlannedBake } from '@/commands/plans';
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useDueText } from '@/components/timer/useDueText';
 import { useOpenNewBake } from '@/components/timer/useOpenNewBake';
 import { useFormatter } from '@/i18n/FormatterProvider';
@@ -47,7 +47,7 @@ export function DuePlanCard({ plan, recipe, isHighlighted }: DuePlanCardProps): 
             {appendScaleFactor(formatter, recipe.name, plan.scaleFactor)}
           </Text>
         </Column>
-        {!isCompact && <IllustrationTile {...CATEGORY_ILLUSTRATIONS[recipe.category]} size={76} />}
+        {!isCompact && <IllustrationTile {...getRecipeIllustration(recipe)} size={76} />}
       </Row>
       <Row gap="md" align="stretch">
         <Button

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { formatApproximateDuration, formatCompactCountdown } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -115,12 +115,7 @@ export function TimerRow({ entry }: { entry: TimerEntry }): ReactNode {
   return (
     <Card onPress={openEntry}>
       <Row gap="md">
-        {!isCompact && (
-          <IllustrationTile
-            {...CATEGORY_ILLUSTRATIONS[bake?.recipe.category ?? 'other']}
-            size={52}
-          />
-        )}
+        {!isCompact && <IllustrationTile {...getRecipeIllustration(bake?.recipe)} size={52} />}
         <Column flex={1}>
           <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
             {entry.name}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { appendScaleFactor, describePlanTime } from '@/i18n/planText';
@@ -34,7 +34,7 @@ function PlanRow({ entry, quietHours }: { entry: PlanEntry; quietHours: QuietHou
       style={{ paddingVertical: spacing.md }}
     >
       <Row gap="md">
-        {!isCompact && <IllustrationTile {...CATEGORY_ILLUSTRATIONS[recipe.category]} size={52} />}
+        {!isCompact && <IllustrationTile {...getRecipeIllustration(recipe)} size={52} />}
         <Column flex={1} gap="xs">
           <Column>
             <Text variant="bodyBold">

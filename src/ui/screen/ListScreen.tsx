@@ -30,7 +30,7 @@ export function ListScreen<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (

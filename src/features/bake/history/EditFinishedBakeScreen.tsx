@@ -51,7 +51,7 @@ function ReviewEditor({ bake }: { bake: Bake }): ReactNode {
         />
       }
     >
-      <ReviewFields control={control} category={bake.recipe.category} />
+      <ReviewFields control={control} recipe={bake.recipe} />
     </Screen>
   );
 }

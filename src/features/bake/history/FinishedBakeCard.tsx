@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { formatApproximateDuration } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -35,7 +35,7 @@ export function FinishedBakeCard({ bake }: { bake: Bake }): ReactNode {
           </Text>
           {rating !== undefined && <RatingStars rating={rating} />}
         </Column>
-        <Illustration name={CATEGORY_ILLUSTRATIONS[bake.recipe.category].name} size={84} />
+        <Illustration name={getRecipeIllustration(bake.recipe).name} size={84} />
       </Row>
       <Divider isStrong />
       <Row gap="xl" isWrapping style={{ rowGap: spacing.sm }}>
