@@ -31,6 +31,15 @@ describe('buyPack', () => {
     expect(await readPackStatus()).toBe(expectedStatus);
   });
 
+  it.each([
+    ['pending', { ownedProductIds: [] }],
+    ['unreachable', { isReachable: false }],
+  ])('reports alreadyOwned as %s when the store has %j', async (expectedOutcome, storeState) => {
+    jest.spyOn(services.billing, 'buyProduct').mockResolvedValue('alreadyOwned');
+    services.billing.updateState(storeState);
+    expect(await buyPack(services, pack)).toBe(expectedOutcome);
+  });
+
   it('unlocks a paid pack when the following refresh fails', async () => {
     jest.spyOn(services.billing, 'getOwnedProductIds').mockRejectedValue(new Error('Offline'));
     await buyPack(services, pack);

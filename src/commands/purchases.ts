@@ -46,10 +46,19 @@ export async function recordPurchase(services: Services, productId: string): Pro
   await updateOwnership(services, (ownership, now) => addOwnedProduct(ownership, productId, now));
 }
 
+/** Only the store's list unlocks: an existing purchase that it omits has not been paid yet. */
+function verifyAlreadyOwned(services: Services, productId: string): Promise<PurchaseOutcome> {
+  return syncOwnedProducts(services).then(
+    (ownedProductIds) => (ownedProductIds.includes(productId) ? 'alreadyOwned' : 'pending'),
+    () => 'unreachable',
+  );
+}
+
 export async function buyPack(services: Services, { productId }: Pack): Promise<PurchaseOutcome> {
-  const outcome = await services.billing.buyProduct(productId);
+  const storeOutcome = await services.billing.buyProduct(productId);
+  const outcome =
+    storeOutcome === 'alreadyOwned' ? await verifyAlreadyOwned(services, productId) : storeOutcome;
   if (outcome === 'purchased') await recordPurchase(services, productId);
-  if (outcome === 'alreadyOwned') await refreshOwnership(services);
   if (outcome === 'pending') {
     await updateOwnership(services, (ownership, now) =>
       addPendingPurchase(ownership, productId, now),
