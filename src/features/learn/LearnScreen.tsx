@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { t } from '@/i18n/i18n';
@@ -14,6 +14,9 @@ import { ListScreen } from '@/ui/screen/ListScreen';
 import { LearnListRow } from './LearnListRow';
 import { buildLearnRows, LEARN_FILTERS, type LearnFilter } from './learnRows';
 
+/** Each keystroke replaces the rows, so few are rendered outside the viewport. */
+const SEARCH_DRAW_DISTANCE = 80;
+
 const FILTER_OPTIONS = LEARN_FILTERS.map((value) => ({
   value,
   label: t(`learn.filters.${value}`),
@@ -27,7 +30,7 @@ function LearnList({ ownership }: { ownership: Ownership }): ReactNode {
   const prices = usePackPrices();
   const [selectedFilter, setSelectedFilter] = useState<LearnFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
   const filter = query === '' ? selectedFilter : 'glossary';
   const rows = buildLearnRows(filter, query);
 
@@ -69,6 +72,7 @@ function LearnList({ ownership }: { ownership: Ownership }): ReactNode {
         />
       )}
       scrollResetKey={`${filter}:${query}`}
+      drawDistance={query === '' ? undefined : SEARCH_DRAW_DISTANCE}
       tabIndex={0}
       ListEmptyComponent={
         <EmptyState
