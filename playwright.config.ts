@@ -37,6 +37,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 900_000, workers: 1 },
     { name: 'light', testDir: 'e2e/screens' },
     { name: 'dark', testDir: 'e2e/screens', use: { colorScheme: 'dark' } },
     { name: 'small', testDir: 'e2e/screens', use: { viewport: { width: 320, height: 568 } } },

@@ -9,6 +9,6 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
   experiments: { reactCompiler: true },
 };

@@ -62,10 +62,6 @@ export function buildCurvePath(points: Point[]): string {
   return line().curve(curveCatmullRom)(points) ?? '';
 }
 
-export function buildClosedCurvePath(points: Point[]): string {
-  return `${line().curve(curveCatmullRomClosed)(points)}Z`;
-}
-
 export function buildPolygonPath(points: Point[]): string {
   return line().curve(curveLinearClosed)(points) ?? '';
 }

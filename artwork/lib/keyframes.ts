@@ -46,13 +46,6 @@ function animateField<Value>(
   );
 }
 
-export function animatePoint(progress: number, keyframes: Keyframes<Point>): Point {
-  return [
-    animateField(progress, keyframes, (point) => point[0]),
-    animateField(progress, keyframes, (point) => point[1]),
-  ];
-}
-
 export function animatePose(progress: number, keyframes: Keyframes<HandPose>): HandPose {
   return [
     animateField(progress, keyframes, (pose) => pose[0]),

@@ -66,12 +66,11 @@ const SAMPLE_STARTERS: SampleStarter[] = [
   },
 ];
 
-/** 6,000 logs, with a peak that follows the seasons. */
-const TWO_YEAR_STARTER: SampleStarter = {
+/** Its peak follows the seasons. 6,000 logs span two years. */
+const LONG_HISTORY_STARTER: Omit<SampleStarter, 'cycleCount'> = {
   starter: { id: 'two-years', name: 'Bakery levain', flourType: 'White', feedIntervalHr: 18 },
   ageDays: 760,
   hoursSinceFeeding: 12,
-  cycleCount: 1000,
   getPeakPct: (cycleIndex) => 130 - 35 * Math.cos(cycleIndex / 78) + 12 * Math.sin(cycleIndex / 7),
 };
 
@@ -130,6 +129,7 @@ export async function insertSampleStarters(tx: Transaction, now: number): Promis
   for (const sample of SAMPLE_STARTERS) await insertSample(tx, sample, now);
 }
 
-export function insertTwoYearStarter(tx: Transaction, now: number): Promise<void> {
-  return insertSample(tx, TWO_YEAR_STARTER, now);
+export function insertLongHistoryStarter(tx: Transaction, logCount: number, now: number): Promise<void> {
+  const cycleCount = Math.ceil(logCount / (READINGS.length + 1));
+  return insertSample(tx, { ...LONG_HISTORY_STARTER, cycleCount }, now);
 }

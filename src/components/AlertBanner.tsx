@@ -10,7 +10,7 @@ import { Callout } from '@/ui/Callout';
 export function AlertBanner(): ReactNode {
   const status = useAlertStatus();
   const runCommand = useRunCommand();
-  if (!status) return null;
+  if (!status || status.needsExplanation) return null;
   const { isGranted, hasRequestedPermission, blockedChannel, isExactAlarmAllowed } = status;
 
   if (!isGranted) {

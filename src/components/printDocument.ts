@@ -88,7 +88,7 @@ export function renderPrintDocument({ title, subtitle, stats, body }: PrintDocum
           <p class="secondary">${subtitle}</p>
           <div class="summary">
             <dl>${stats.filter((stat) => stat !== false).map(renderStat)}</dl>
-            <span class="caption trailing">${t('common.printFooter')}</span>
+            <span class="caption trailing">${t('common.printCredit')}</span>
           </div>
         </header>
         ${body}

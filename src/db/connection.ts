@@ -1,4 +1,4 @@
-export type SqlParameter = string | number | null;
+type SqlParameter = string | number | null;
 
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in tests. */
 export interface SqliteConnection {

@@ -55,7 +55,14 @@ function formatDigits(
     .replace(/[.,]/g, (separator) => (separator === '.' ? decimalSeparator : groupSeparator));
 }
 
+function getUnitLabels({ weightUnit, tempUnit }: UnitSettings): Record<Quantity, string> {
+  const labels = t('format.unit', { returnObjects: true });
+  return { ...labels, weight: labels[weightUnit], temperature: labels[tempUnit], temperatureDifference: labels[tempUnit], unitless: '' };
+}
+
 export function createNumberFormatter(locale: DeviceLocale, units: UnitSettings): NumberFormatter {
+  const unitLabels = getUnitLabels(units);
+
   function formatNumber(value: number, maxFractionDigits = 0): string {
     return formatDigits(value, maxFractionDigits, locale.decimalSeparator, locale.groupSeparator);
   }
@@ -70,23 +77,9 @@ export function createNumberFormatter(locale: DeviceLocale, units: UnitSettings)
     );
   }
 
-  function getUnitLabel(quantity: Quantity): string {
-    switch (quantity) {
-      case 'unitless':
-        return '';
-      case 'weight':
-        return t(`format.unit.${units.weightUnit}`);
-      case 'temperature':
-      case 'temperatureDifference':
-        return t(`format.unit.${units.tempUnit}`);
-      default:
-        return t(`format.unit.${quantity}`);
-    }
-  }
-
   function appendUnit(numberText: string, quantity: Quantity): string {
     const separator = quantity === 'percent' || quantity === 'unitless' ? '' : NO_BREAK_SPACE;
-    return `${numberText}${separator}${getUnitLabel(quantity)}`;
+    return `${numberText}${separator}${unitLabels[quantity]}`;
   }
 
   function formatQuantity(value: number, quantity: Quantity): string {
@@ -102,7 +95,7 @@ export function createNumberFormatter(locale: DeviceLocale, units: UnitSettings)
   return {
     formatNumber,
     formatQuantity,
-    getUnitLabel,
+    getUnitLabel: (quantity) => unitLabels[quantity],
     formatValue: (value, quantity) => formatConverted(value, quantity, locale.groupSeparator),
     formatInputText: (value, quantity) => formatConverted(value, quantity, ''),
     formatWeight: (grams) => formatQuantity(grams, 'weight'),

@@ -3,7 +3,7 @@ import { isTimerRunning, type Timer } from './timer';
 import { getOpenEvents, type TimerEvent } from './timerEvents';
 
 /** Below both iOS's limit of 64 pending requests and Android's alarm limit. */
-export const NOTIFICATION_BUDGET = 50;
+const NOTIFICATION_BUDGET = 50;
 
 /** A starter's next feeding or a plan's start. */
 export interface DueRecord {

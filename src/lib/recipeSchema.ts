@@ -25,7 +25,7 @@ import {
   STAGE_KINDS,
 } from './recipe';
 
-export function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
+function createRangeSchema({ min, max, isInteger }: NumberRange): z.ZodNumber {
   const schema = z.number().min(min).max(max);
   return isInteger ? schema.int() : schema;
 }

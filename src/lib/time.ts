@@ -1,6 +1,6 @@
 export const SEC_PER_MIN = 60;
 export const MIN_PER_HOUR = 60;
-export const SEC_PER_HOUR = 3600;
+const SEC_PER_HOUR = 3600;
 export const MS_PER_SEC = 1000;
 export const MS_PER_MIN = 60_000;
 export const MS_PER_HOUR = 3_600_000;

@@ -3,7 +3,7 @@ import { DURATION_SEC_RANGE } from './limits';
 import { clamp } from './math';
 import { MS_PER_SEC } from './time';
 
-export const TIMER_EXTENSION_SEC = 300;
+const TIMER_EXTENSION_SEC = 300;
 
 export interface ReminderSeries {
   label: string;

@@ -5,7 +5,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface PickedFile {
+interface PickedFile {
   byteCount: number;
   readText(): Promise<string>;
 }

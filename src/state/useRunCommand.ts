@@ -16,7 +16,7 @@ type RunCommand = <Args extends unknown[], Value>(
   ...args: Args
 ) => Promise<CommandResult<Value>>;
 
-export function getErrorMessage(error: unknown): string {
+function getErrorMessage(error: unknown): string {
   return t(error instanceof CommandError ? error.messageKey : 'common.saveFailed');
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { Bake } from '@/lib/bake';
@@ -68,7 +68,7 @@ export function BatchCard({ dough, batchIndex, bake }: BatchProps): ReactNode {
           {bake && <StartedBadge startedAt={bake.startedAt} />}
         </Column>
         {!isCompact && (
-          <Illustration name={CATEGORY_ILLUSTRATIONS[dough.batchRecipe.category].name} size={84} />
+          <Illustration name={getRecipeIllustration(dough.batchRecipe).name} size={84} />
         )}
       </Row>
       <Divider isStrong />

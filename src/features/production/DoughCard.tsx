@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CATEGORY_ILLUSTRATIONS } from '@/components/recipeAppearance';
+import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { Bake } from '@/lib/bake';
@@ -40,7 +40,7 @@ function DoughLink({ sheetId, dough, activeBakes }: DoughCardProps<Dough>): Reac
     >
       <Row gap="md">
         {!isCompact && (
-          <IllustrationTile {...CATEGORY_ILLUSTRATIONS[dough.batchRecipe.category]} size={56} />
+          <IllustrationTile {...getRecipeIllustration(dough.batchRecipe)} size={56} />
         )}
         <Column flex={1} gap="xs">
           <Text variant="titleSmall">{dough.name}</Text>

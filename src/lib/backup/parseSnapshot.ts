@@ -3,7 +3,7 @@ import { z } from 'zod';
 import * as schemas from './recordSchemas';
 import { type Snapshot, SNAPSHOT_HEADER } from './snapshot';
 
-export type SnapshotError = 'wrongFormat' | 'newerVersion' | 'damaged';
+type SnapshotError = 'wrongFormat' | 'newerVersion' | 'damaged';
 export type ParsedSnapshot = { snapshot: Snapshot; error?: undefined } | { error: SnapshotError };
 
 const envelopeSchema = z.looseObject({

@@ -14,7 +14,7 @@ export interface ApiFailure {
   retryAfterSec?: number;
 }
 
-export type ApiResult<Data> = { isSuccess: true; data: Data } | ApiFailure;
+type ApiResult<Data> = { isSuccess: true; data: Data } | ApiFailure;
 
 export interface PurchaseProof {
   platform: 'ios' | 'android';

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,10 +25,15 @@ export function ListScreen<Item>({
   header,
   floatingButton,
   scrollResetKey,
+  onEndReached,
   ...props
 }: ListScreenProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isFocused = useIsFocused();
+  // The tabs also mount under a screen that a link opens, where their lists need not render yet.
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -35,7 +41,7 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame header={header}>
-      <FlashList
+      {hasBeenFocused && <FlashList
         ref={listRef}
         ItemSeparatorComponent={ItemSeparator}
         keyboardShouldPersistTaps="handled"
@@ -47,8 +53,9 @@ export function ListScreen<Item>({
           paddingTop: spacing.xs,
           paddingBottom: spacing.xl + (floatingButton ? FLOATING_BUTTON_SIZE : insets.bottom),
         }}
+        onEndReached={isFocused ? onEndReached : undefined}
         {...props}
-      />
+      />}
       {floatingButton}
     </ScreenFrame>
   );

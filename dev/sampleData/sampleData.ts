@@ -1,6 +1,4 @@
 // Sample records have fixed ids, so loading twice adds nothing and a test can open them by URL.
-import { commitChange } from '@/commands/commitChange';
-import type { Services } from '@/commands/services';
 import type { Transaction } from '@/db/database';
 import { upsertBakes } from '@/db/repositories/bakes';
 import { upsertNotes } from '@/db/repositories/notes';
@@ -65,12 +63,10 @@ async function insertRunningTimers(tx: Transaction, now: number): Promise<void> 
   });
 }
 
-export function loadSampleData(services: Services): Promise<void> {
-  return commitChange(services, async (tx, now) => {
+export async function insertSampleData(tx: Transaction, now: number): Promise<void> {
     await insertRecipeBook(tx, now);
     await insertRunningTimers(tx, now);
     await insertSampleStarters(tx, now);
     await insertSamplePlans(tx, now);
     await insertSampleProductionSheets(tx, now);
-  });
 }

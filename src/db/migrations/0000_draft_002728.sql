@@ -42,9 +42,11 @@ CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`recipe_id` text NOT NULL,
 	`scale_factor` real NOT NULL,
+	`anchor` text NOT NULL,
 	`start_at` integer NOT NULL,
+	`ready_at` integer NOT NULL,
 	`dough_temp_c` real,
-	`stage_durations_min` text NOT NULL,
+	`cold_proof_durations_min` text NOT NULL,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`recipe_id`) REFERENCES `recipes`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -133,6 +135,7 @@ CREATE TABLE `starter_logs` (
 );
 --> statement-breakpoint
 CREATE INDEX `starter_logs_timeline_index` ON `starter_logs` (`starter_id`,`type`,`logged_at`);--> statement-breakpoint
+CREATE INDEX `starter_logs_range_index` ON `starter_logs` (`starter_id`,`logged_at`);--> statement-breakpoint
 CREATE TABLE `starters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
