@@ -18,7 +18,11 @@ const DATA_SETS: Record<string, (tx: Transaction, now: number) => Promise<void>>
 
 export function createDataControls(services: Services): DevControl[] {
   return [
-    ...Object.entries(DATA_SETS).map(([label, insertData]) => ({ group: 'Data', label, run: () => commitChange(services, insertData) })),
+    ...Object.entries(DATA_SETS).map(([label, insertData]) => ({
+      group: 'Data',
+      label,
+      run: () => commitChange(services, insertData),
+    })),
     { group: 'Data', label: 'Reset to a fresh install', run: () => wipeDevice(services) },
   ];
 }

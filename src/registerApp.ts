@@ -9,5 +9,7 @@ import type { Services } from '@/commands/services';
 export function registerApp(services: Services, Root: ComponentType): void {
   services.notifier.setBackgroundHandler((response) => applyNotificationAction(services, response));
   void preventAutoHideAsync();
+  // Opens the database while React starts. The first query retries and reports a failure.
+  services.database.read(async () => undefined).catch(() => undefined);
   registerRootComponent(Root);
 }

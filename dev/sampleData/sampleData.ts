@@ -64,9 +64,9 @@ async function insertRunningTimers(tx: Transaction, now: number): Promise<void> 
 }
 
 export async function insertSampleData(tx: Transaction, now: number): Promise<void> {
-    await insertRecipeBook(tx, now);
-    await insertRunningTimers(tx, now);
-    await insertSampleStarters(tx, now);
-    await insertSamplePlans(tx, now);
-    await insertSampleProductionSheets(tx, now);
+  await insertRecipeBook(tx, now);
+  await insertRunningTimers(tx, now);
+  await insertSampleStarters(tx, now);
+  await insertSamplePlans(tx, now);
+  await insertSampleProductionSheets(tx, now);
 }

@@ -129,7 +129,11 @@ export async function insertSampleStarters(tx: Transaction, now: number): Promis
   for (const sample of SAMPLE_STARTERS) await insertSample(tx, sample, now);
 }
 
-export function insertLongHistoryStarter(tx: Transaction, logCount: number, now: number): Promise<void> {
+export function insertLongHistoryStarter(
+  tx: Transaction,
+  logCount: number,
+  now: number,
+): Promise<void> {
   const cycleCount = Math.ceil(logCount / (READINGS.length + 1));
   return insertSample(tx, { ...LONG_HISTORY_STARTER, cycleCount }, now);
 }

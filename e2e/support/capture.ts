@@ -4,7 +4,22 @@ import { expect } from '@playwright/test';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const ANIMATION_DURATION_MS = 500;
 
-/** Writes output/screenshots/<project>/<name>.png and checks the screen with axe. */
+/** Runs in the page. A browser ignores hitSlop, which chips and the editor's two-line rows use. */
+function listSmallTouchTargets() {
+  const controls = document.querySelectorAll(
+    'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]',
+  );
+  return [...controls].flatMap((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    const label = control.ariaLabel ?? control.textContent;
+    const isChip = getComputedStyle(control).borderRadius === '999px';
+    const isLargeEnough = Math.round(Math.min(width, height)) >= (isChip ? 40 : 48);
+    const isExempt = width === 0 || /^Ingredient \d+ name$| details: /.test(label);
+    return isLargeEnough || isExempt ? [] : [`${label}: ${width} × ${height}`];
+  });
+}
+
+/** Writes output/screenshots/<project>/<name>.png and checks the screen's accessibility. */
 export async function captureScreen(page, projectName, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `output/screenshots/${projectName}/${name}.png` });
@@ -16,4 +31,5 @@ export async function captureScreen(page, projectName, name) {
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
   );
   expect.soft(findings, `axe violations on ${name}`).toEqual([]);
+  expect.soft(await page.evaluate(listSmallTouchTargets), `small targets on ${name}`).toEqual([]);
 }

@@ -56,7 +56,9 @@ export function RecipePicker({
               title={summary.name}
               subtitle={joinDetails(
                 t(`recipes.categories.${summary.category}`),
-                summary.hydrationPct !== undefined && formatPercent(summary.hydrationPct),
+                summary.hydrationPct !== undefined &&
+                  summary.hydrationPct > 0 &&
+                  formatPercent(summary.hydrationPct),
               )}
               onPress={() => onSelect(summary)}
             />

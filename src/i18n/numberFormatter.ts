@@ -57,7 +57,13 @@ function formatDigits(
 
 function getUnitLabels({ weightUnit, tempUnit }: UnitSettings): Record<Quantity, string> {
   const labels = t('format.unit', { returnObjects: true });
-  return { ...labels, weight: labels[weightUnit], temperature: labels[tempUnit], temperatureDifference: labels[tempUnit], unitless: '' };
+  return {
+    ...labels,
+    weight: labels[weightUnit],
+    temperature: labels[tempUnit],
+    temperatureDifference: labels[tempUnit],
+    unitless: '',
+  };
 }
 
 export function createNumberFormatter(locale: DeviceLocale, units: UnitSettings): NumberFormatter {

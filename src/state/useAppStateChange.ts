@@ -3,18 +3,18 @@ import { AppState } from 'react-native';
 
 interface AppStateHandlers {
   /** Runs at launch and each time the app returns to the front. */
-  onForeground?: () => void;
+  onForeground?: (event: { isLaunch: boolean }) => void;
   onBackground?: () => void;
 }
 
 export function useAppStateChange({ onForeground, onBackground }: AppStateHandlers): void {
-  const handleForeground = useEffectEvent(() => onForeground?.());
+  const handleForeground = useEffectEvent((isLaunch: boolean) => onForeground?.({ isLaunch }));
   const handleBackground = useEffectEvent(() => onBackground?.());
 
   useEffect(() => {
-    handleForeground();
+    handleForeground(true);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') handleForeground();
+      if (appState === 'active') handleForeground(false);
       if (appState === 'background') handleBackground();
     });
     return () => subscription.remove();

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { mapValues } from '@/lib/mapValues';
+
 import { fontFamily } from './fonts';
 
 export type FontStyle = TextStyle & { fontSize: number; lineHeight: number };
@@ -37,14 +39,21 @@ export type TextVariant = keyof typeof typography;
 
 const DISPLAY_FONT_SIZE = 26;
 
-export function getFontStyle(variant: TextVariant, scale: number): FontStyle {
-  const style: FontStyle = typography[variant];
+function scaleFontStyle(style: FontStyle, scale: number): FontStyle {
   return {
     ...style,
     fontSize: style.fontSize * scale,
     lineHeight: Math.round(style.lineHeight * scale),
     letterSpacing: (style.letterSpacing ?? 0) * scale,
   };
+}
+
+export function getFontStyle(variant: TextVariant, scale: number): FontStyle {
+  return scaleFontStyle(typography[variant], scale);
+}
+
+export function getFontStyles(scale: number): Record<TextVariant, FontStyle> {
+  return mapValues(typography, (style) => scaleFontStyle(style, scale));
 }
 
 /** Body text follows the system text size up to 200%; display sizes are large already. */

@@ -1,13 +1,14 @@
 // Flex containers whose gap is a spacing token.
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { mapValues } from '@/lib/mapValues';
 import { spacing } from '@/theme/tokens';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   flex?: number;
 }
 
@@ -15,7 +16,10 @@ export function Column({ gap, align, justify, flex, style, ...props }: LayoutPro
   return (
     <View
       style={[
-        { gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex },
+        gap && gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        flex !== undefined && { flex },
         style,
       ]}
       {...props}
@@ -34,8 +38,29 @@ export function Row({
     <Column
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
+      style={[rowStyles.row, isWrapping && rowStyles.wrapping, style]}
       {...props}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-evenly': { justifyContent: 'space-evenly' },
+});
+
+const rowStyles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { mapValues } from '@/lib/mapValues';
 import type { ColorName } from '@/theme/theme';
-import { useTheme } from '@/theme/ThemeProvider';
-import { getFontStyle, getMaxSystemScale, type TextVariant } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/ThemeProvider';
+import { getFontStyles, getMaxSystemScale, type TextVariant } from '@/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignStyles;
   flex?: number;
 }
 
@@ -24,16 +21,28 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, sizeScale } = useTheme();
+  const fontStyles = useFontStyles();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxSystemScale(variant)}
       style={[
-        getFontStyle(variant, sizeScale),
-        { color: colors[color], textAlign: align, flex },
+        fontStyles[variant],
+        colorStyles[color],
+        align && alignStyles[align],
+        flex !== undefined && { flex },
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useFontStyles = createThemedStyles(({ sizeScale }) => getFontStyles(sizeScale));
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -39,9 +39,7 @@ function DoughLink({ sheetId, dough, activeBakes }: DoughCardProps<Dough>): Reac
       style={styles.row}
     >
       <Row gap="md">
-        {!isCompact && (
-          <IllustrationTile {...getRecipeIllustration(dough.batchRecipe)} size={56} />
-        )}
+        {!isCompact && <IllustrationTile {...getRecipeIllustration(dough.batchRecipe)} size={56} />}
         <Column flex={1} gap="xs">
           <Text variant="titleSmall">{dough.name}</Text>
           <Text variant="bodyBold" color="primaryStrong">

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useFormatter } from '@/i18n/FormatterProvider';
@@ -33,7 +33,7 @@ export function RecipeListScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<Category>();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useRecipeSearch({ query: useDeferredValue(searchText), category }, limit);
+  const query = useRecipeSearch({ query: searchText, category }, limit);
 
   const count = query.data?.totalCount ?? 0;
   const overline =

@@ -17,9 +17,9 @@ export function AppEffects(): null {
   const queryClient = useQueryClient();
 
   useAppStateChange({
-    onForeground: () => {
+    onForeground: ({ isLaunch }) => {
       setClockForeground(true);
-      refreshLocalQueries(queryClient);
+      if (!isLaunch) refreshLocalQueries(queryClient);
       void syncNotifications(services, { isFullRefresh: true });
     },
     onBackground: () => {

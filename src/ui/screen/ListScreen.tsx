@@ -9,6 +9,9 @@ import { spacing } from '@/theme/tokens';
 import { FLOATING_BUTTON_SIZE } from '../IconButton';
 import { ScreenFrame } from './ScreenFrame';
 
+/** About one card. Each keystroke of a search re-renders every row within this distance. */
+const DRAW_DISTANCE = 130;
+
 interface ListScreenProps<Item> extends FlashListProps<Item> {
   header: ReactNode;
   floatingButton?: ReactNode;
@@ -41,21 +44,24 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame header={header}>
-      {hasBeenFocused && <FlashList
-        ref={listRef}
-        ItemSeparatorComponent={ItemSeparator}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // An item that moves to the top of the list must be visible there.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: spacing.screenMargin,
-          paddingTop: spacing.xs,
-          paddingBottom: spacing.xl + (floatingButton ? FLOATING_BUTTON_SIZE : insets.bottom),
-        }}
-        onEndReached={isFocused ? onEndReached : undefined}
-        {...props}
-      />}
+      {hasBeenFocused && (
+        <FlashList
+          ref={listRef}
+          drawDistance={DRAW_DISTANCE}
+          ItemSeparatorComponent={ItemSeparator}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          // An item that moves to the top of the list must be visible there.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{
+            paddingHorizontal: spacing.screenMargin,
+            paddingTop: spacing.xs,
+            paddingBottom: spacing.xl + (floatingButton ? FLOATING_BUTTON_SIZE : insets.bottom),
+          }}
+          onEndReached={isFocused ? onEndReached : undefined}
+          {...props}
+        />
+      )}
       {floatingButton}
     </ScreenFrame>
   );
