@@ -6,12 +6,10 @@ import { t } from '@/i18n/i18n';
 import { appendScaleFactor } from '@/i18n/planText';
 import { getOppositeAnchor, getPlanTimes, type Plan, PLAN_ANCHORS } from '@/lib/planner/plan';
 import type { PlannerData } from '@/state/plans';
-import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DayTimeField } from '@/ui/form/DayTimeField';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
-import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
 
@@ -37,15 +35,14 @@ export function PlanEditor({
   onSaved,
 }: PlanEditorProps): ReactNode {
   const formatter = useFormatter();
-  const runCommand = useRunCommand();
   const draft = usePlanDraft({ recipe, quietHours }, plan);
   const { anchor, result, doughTemp } = draft;
-  const markSaved = useDiscardGuard(draft.isDirty);
+  const { saveAndClose } = useSaveAndClose(draft.isDirty);
   const overline = t(plan ? 'planner.editTitle' : 'planner.title');
 
   async function handleSave(): Promise<void> {
     if (!result) return;
-    const { value: planId } = await runCommand(savePlan, {
+    const { value: planId } = await saveAndClose(savePlan, {
       id: plan?.id,
       recipeId: recipe.id,
       scaleFactor,
@@ -53,10 +50,7 @@ export function PlanEditor({
       doughTempC: doughTemp.value,
       ...getPlanTimes(recipe, result.schedule),
     });
-    if (planId === undefined) return;
-    markSaved();
-    goBack();
-    onSaved?.(planId);
+    if (planId !== undefined) onSaved?.(planId);
   }
 
   return (

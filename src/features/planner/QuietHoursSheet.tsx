@@ -6,12 +6,10 @@ import { t } from '@/i18n/i18n';
 import { getMinuteOfDay } from '@/lib/clockTime';
 import type { QuietHours } from '@/lib/planner/quietHours';
 import { useQuietHours } from '@/state/plans';
-import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { ListCard } from '@/ui/Card';
 import { DayTimeField } from '@/ui/form/DayTimeField';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
-import { goBack } from '@/ui/screen/goBack';
 import { Sheet } from '@/ui/screen/Sheet';
 import { SwitchRow } from '@/ui/SwitchRow';
 
@@ -26,23 +24,15 @@ function readPeriod(startAt?: number, endAt?: number): Partial<QuietHours> | und
 }
 
 function QuietHoursForm({ quietHours }: { quietHours: QuietHours }): ReactNode {
-  const runCommand = useRunCommand();
   const savedStartAt = convertToTimestamp(quietHours.startMinuteOfDay);
   const savedEndAt = convertToTimestamp(quietHours.endMinuteOfDay);
   const [isEnabled, setIsEnabled] = useState(quietHours.isEnabled);
   const [startAt, setStartAt] = useState<number | undefined>(savedStartAt);
   const [endAt, setEndAt] = useState<number | undefined>(savedEndAt);
-  const markSaved = useDiscardGuard(
+  const { saveAndClose } = useSaveAndClose(
     isEnabled !== quietHours.isEnabled || startAt !== savedStartAt || endAt !== savedEndAt,
   );
   const period = readPeriod(startAt, endAt);
-
-  async function handleSave(): Promise<void> {
-    const { isSuccess } = await runCommand(updateQuietHours, { isEnabled, ...period });
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
-  }
 
   return (
     <Sheet
@@ -52,7 +42,7 @@ function QuietHoursForm({ quietHours }: { quietHours: QuietHours }): ReactNode {
           variant="primary"
           label={t('common.save')}
           isDisabled={isEnabled && !period}
-          onPress={handleSave}
+          onPress={() => saveAndClose(updateQuietHours, { isEnabled, ...period })}
         />
       }
     >

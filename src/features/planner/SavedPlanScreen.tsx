@@ -17,7 +17,7 @@ import { Button } from '@/ui/Button';
 import { Callout } from '@/ui/Callout';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Layout';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
@@ -65,7 +65,7 @@ function SavedPlan({ detail }: { detail: PlanDetail }): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
   const openNewBake = useOpenNewBake();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const { plan, recipe, quietHours } = detail;
   const schedule = getPlanSchedule(detail);
 
@@ -80,10 +80,7 @@ function SavedPlan({ detail }: { detail: PlanDetail }): ReactNode {
     const { isSuccess } = await runCommand(deletePlan, plan.id);
     if (!isSuccess) return;
     goBack();
-    showToast({
-      message: t('planner.deleted'),
-      action: { label: t('common.undo'), onPress: () => runCommand(savePlan, plan) },
-    });
+    showUndoToast(t('planner.deleted'), () => runCommand(savePlan, plan));
   }
 
   return (

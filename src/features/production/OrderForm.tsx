@@ -13,14 +13,13 @@ import type { Pieces } from '@/lib/production/productionSheet';
 import { type OrderDetail, useOrderDetail } from '@/state/productionSheets';
 import type { RecipeSummary } from '@/state/recipes';
 import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { ListCard } from '@/ui/Card';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
 import { Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
-import { useOverlay } from '@/ui/overlay/useOverlay';
-import { goBack } from '@/ui/screen/goBack';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { Sheet } from '@/ui/screen/Sheet';
 
 import { createOrderSchema, OrderFields } from './OrderFields';
@@ -28,14 +27,14 @@ import { createOrderSchema, OrderFields } from './OrderFields';
 function OrderForm({ sheetId, order }: { sheetId: string; order?: OrderDetail }): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const [recipe, setRecipe] = useState(order?.recipe);
   const { control, handleSubmit } = useValidatedForm(createOrderSchema, {
     pieceCount: createNumberInput(formatter, order?.line.pieceCount, 'unitless'),
     pieceGrams: createNumberInput(formatter, order?.line.pieceGrams, 'weight'),
   });
   const isRecipeChanged = Boolean(order && recipe && recipe.id !== order.recipe.id);
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty || isRecipeChanged);
+  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty || isRecipeChanged);
 
   function handleSelectRecipe({ id, name }: RecipeSummary): void {
     setRecipe({ id, name, isDeleted: false });
@@ -43,24 +42,15 @@ function OrderForm({ sheetId, order }: { sheetId: string; order?: OrderDetail })
 
   async function handleSave({ id, name }: OrderDetail['recipe'], pieces: Pieces): Promise<void> {
     const line = { ...order?.line, recipeId: id, recipeName: name, ...pieces };
-    const { isSuccess } = await runCommand(saveOrderLine, sheetId, line);
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
+    await saveAndClose(saveOrderLine, sheetId, line);
   }
 
   async function handleRemove({ line, lineIndex }: OrderDetail): Promise<void> {
-    const { isSuccess } = await runCommand(deleteOrderLine, sheetId, line.id);
+    const { isSuccess } = await saveAndClose(deleteOrderLine, sheetId, line.id);
     if (!isSuccess) return;
-    markSaved();
-    goBack();
-    showToast({
-      message: t('production.order.removed'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runCommand(saveOrderLine, sheetId, line, lineIndex),
-      },
-    });
+    showUndoToast(t('production.order.removed'), () =>
+      runCommand(saveOrderLine, sheetId, line, lineIndex),
+    );
   }
 
   if (!recipe) {

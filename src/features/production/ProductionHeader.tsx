@@ -8,12 +8,14 @@ import { appendNameSuffix } from '@/lib/recipe';
 import { useRunCommand } from '@/state/useRunCommand';
 import { IconButton } from '@/ui/IconButton';
 import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 
 export function ProductionHeader({ sheet }: { sheet: ProductionSheet }): ReactNode {
   const runCommand = useRunCommand();
   const { showMenu, showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
 
   function handleEdit(): void {
     router.push({ pathname: '/edit-production-sheet', params: { sheetId: sheet.id } });
@@ -33,10 +35,7 @@ export function ProductionHeader({ sheet }: { sheet: ProductionSheet }): ReactNo
     const { isSuccess } = await runCommand(deleteProductionSheet, sheet.id);
     if (!isSuccess) return;
     goBack();
-    showToast({
-      message: t('production.deleted'),
-      action: { label: t('common.undo'), onPress: () => runCommand(createProductionSheet, sheet) },
-    });
+    showUndoToast(t('production.deleted'), () => runCommand(createProductionSheet, sheet));
   }
 
   function handleOpenMenu(): void {

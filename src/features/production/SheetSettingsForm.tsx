@@ -14,12 +14,11 @@ import { LOSS_PCT_RANGE } from '@/lib/limits';
 import { MIXER_CAPACITY_GRAMS_RANGE, type SheetSettings } from '@/lib/production/productionSheet';
 import { useProductionDetail, useProductionSheets } from '@/state/productionSheets';
 import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { FieldRow } from '@/ui/form/FieldRow';
 import { FormNumberField, FormTextField } from '@/ui/form/FormFields';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { goBack } from '@/ui/screen/goBack';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -51,7 +50,7 @@ function SheetSettingsForm({ sheetId, initialSettings }: SheetSettingsFormProps)
     lossPct: createNumberInput(formatter, initialSettings.lossPct, 'percent'),
     mixerCapacityGrams: createNumberInput(formatter, initialSettings.mixerCapacityGrams, 'weight'),
   });
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const { saveAndClose, markSaved } = useSaveAndClose(useFormState({ control }).isDirty);
   const isNew = sheetId === undefined;
 
   async function handleCreate(settings: SheetSettings): Promise<void> {
@@ -59,13 +58,6 @@ function SheetSettingsForm({ sheetId, initialSettings }: SheetSettingsFormProps)
     if (newSheetId === undefined) return;
     markSaved();
     router.replace(`/production/${newSheetId}`);
-  }
-
-  async function handleUpdate(id: string, settings: SheetSettings): Promise<void> {
-    const { isSuccess } = await runCommand(updateSheetSettings, id, settings);
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
   }
 
   return (
@@ -76,7 +68,7 @@ function SheetSettingsForm({ sheetId, initialSettings }: SheetSettingsFormProps)
           variant="primary"
           label={t(isNew ? 'production.settings.create' : 'common.save')}
           onPress={handleSubmit((settings) =>
-            isNew ? handleCreate(settings) : handleUpdate(sheetId, settings),
+            isNew ? handleCreate(settings) : saveAndClose(updateSheetSettings, sheetId, settings),
           )}
         />
       }

@@ -38,11 +38,13 @@ import { Text } from '@/ui/Text';
 import { RatioChips } from './RatioChips';
 import { useFeedingToast } from './useQuickFeeding';
 
-const DEFAULT_NEEDED_GRAMS = 200;
+const DEFAULT_REQUIRED_GRAMS = 200;
 
 function BuildResult({ weights, cycles }: { weights: FeedingWeights; cycles: Cycle[] }): ReactNode {
   const { formatWeight } = useFormatter();
-  const { durationMin, isRough } = estimatePeak(cycles, { ratio: getFeedingRatio(weights) });
+  const { durationMin, isLowConfidence } = estimatePeak(cycles, {
+    ratio: getFeedingRatio(weights),
+  });
   return (
     <>
       <ListCard>
@@ -55,7 +57,7 @@ function BuildResult({ weights, cycles }: { weights: FeedingWeights; cycles: Cyc
           <Text variant="label">
             {joinDetails(
               t('starter.build.result', { weight: formatWeight(getTotalGrams(weights)) }),
-              isRough && t('starter.status.roughGuess'),
+              isLowConfidence && t('starter.status.roughGuess'),
             )}
           </Text>
           <Text variant="title">
@@ -71,14 +73,14 @@ function BuildForm({ starter, cycles }: StarterOverview): ReactNode {
   const runCommand = useRunCommand();
   const showFeedingToast = useFeedingToast();
   const lastFeeding = cycles.at(-1)?.feeding;
-  const usualRatio = getFeedingRatio(lastFeeding);
-  const [ratio, setRatio] = useState(usualRatio ?? DEFAULT_RATIO);
-  const needed = useLiveNumber(BUILD_GRAMS_RANGE, DEFAULT_NEEDED_GRAMS);
-  const reserved = useLiveNumber(RESERVED_GRAMS_RANGE, DEFAULT_RETAINED_GRAMS);
+  const previousRatio = getFeedingRatio(lastFeeding);
+  const [ratio, setRatio] = useState(previousRatio ?? DEFAULT_RATIO);
+  const requiredGrams = useLiveNumber(BUILD_GRAMS_RANGE, DEFAULT_REQUIRED_GRAMS);
+  const reservedGrams = useLiveNumber(RESERVED_GRAMS_RANGE, DEFAULT_RETAINED_GRAMS);
   const weights =
-    needed.value === undefined || reserved.value === undefined
+    requiredGrams.value === undefined || reservedGrams.value === undefined
       ? undefined
-      : calculateBuild(needed.value + reserved.value, ratio);
+      : calculateBuild(requiredGrams.value + reservedGrams.value, ratio);
 
   async function handleLogFeeding(): Promise<void> {
     const { value: logId } = await runCommand(saveStarterLog, {
@@ -105,10 +107,10 @@ function BuildForm({ starter, cycles }: StarterOverview): ReactNode {
         />
       }
     >
-      <RatioChips usualRatio={usualRatio} value={ratio} onChange={setRatio} />
+      <RatioChips previousRatio={previousRatio} value={ratio} onChange={setRatio} />
       <FieldRow>
-        <NumberField label={t('starter.build.needed')} {...needed.fieldProps} />
-        <NumberField label={t('starter.build.reserved')} {...reserved.fieldProps} />
+        <NumberField label={t('starter.build.needed')} {...requiredGrams.fieldProps} />
+        <NumberField label={t('starter.build.reserved')} {...reservedGrams.fieldProps} />
       </FieldRow>
       {weights ? (
         <BuildResult weights={weights} cycles={cycles} />

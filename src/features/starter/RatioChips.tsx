@@ -9,14 +9,14 @@ import { formatRatio } from './starterText';
 
 interface RatioChipsProps {
   /** Offered beside the presets when it differs from them. */
-  usualRatio: FeedingRatio | undefined;
+  previousRatio: FeedingRatio | undefined;
   value: FeedingRatio | undefined;
   onChange: (ratio: FeedingRatio) => void;
 }
 
-export function RatioChips({ usualRatio, value, onChange }: RatioChipsProps): ReactNode {
+export function RatioChips({ previousRatio, value, onChange }: RatioChipsProps): ReactNode {
   const formatter = useFormatter();
-  const ratios = listRatioOptions(usualRatio);
+  const ratios = listRatioOptions(previousRatio);
 
   function handleChange(index: number): void {
     const ratio = ratios[index];

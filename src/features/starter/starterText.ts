@@ -44,9 +44,10 @@ export function describePhase({ phase, lastFedAt }: StarterStatus, now: number):
 export function formatHeadline(formatter: Formatter, status: StarterStatus, now: number): string {
   if (status.phase === 'rising') {
     const peakTime = Math.round(status.forecast.time / FORECAST_STEP_MS) * FORECAST_STEP_MS;
-    const key = status.forecast.isRough ? 'roughRising' : 'rising';
+    const key = status.forecast.isLowConfidence ? 'roughRising' : 'rising';
     return t(`starter.headlines.${key}`, { time: formatter.formatDayAndTime(peakTime, now) });
   }
-  if (status.phase === 'peak' && status.forecast.isRough) return t('starter.headlines.roughPeak');
+  if (status.phase === 'peak' && status.forecast.isLowConfidence)
+    return t('starter.headlines.roughPeak');
   return t(`starter.headlines.${status.phase}`);
 }

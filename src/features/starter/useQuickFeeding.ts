@@ -1,18 +1,18 @@
 import { deleteStarterLog, repeatLastFeeding } from '@/commands/starterLogs';
 import { t } from '@/i18n/i18n';
 import { useRunCommand } from '@/state/useRunCommand';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 
 /** Returns a function that confirms a feeding logged without its form, and offers Undo. */
 export function useFeedingToast(): (logId: string) => void {
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   return (logId) =>
-    showToast({
-      icon: 'checkmark-circle',
-      message: t('starter.feeding.logged'),
-      action: { label: t('common.undo'), onPress: () => runCommand(deleteStarterLog, logId) },
-    });
+    showUndoToast(
+      t('starter.feeding.logged'),
+      () => runCommand(deleteStarterLog, logId),
+      'checkmark-circle',
+    );
 }
 
 export function useRepeatFeeding(starterId: string): () => Promise<void> {

@@ -1,6 +1,6 @@
 import type { DoughReading, StageLog } from '../bake';
 import type { NumberRange } from '../limits';
-import { calculateRisePct } from '../starter/cycles';
+import { calculateRisePct } from '../rise';
 
 export const DOUGH_RISE_PCT_RANGE: NumberRange = { quantity: 'percent', min: 0, max: 400 };
 export const DOUGH_HEIGHT_MM_RANGE: NumberRange = { quantity: 'millimetres', min: 1, max: 2000 };

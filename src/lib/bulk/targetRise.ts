@@ -1,12 +1,12 @@
 // How far a dough should rise in bulk. See docs/calculations/fermentation.md.
 import { getReferenceTempC } from '../fermentation';
 import type { NumberRange } from '../limits';
+import { DOUBLED_RISE_PCT } from '../rise';
 import type { LoggedStage } from './loggedStage';
 import { DOUGH_RISE_PCT_RANGE, getLatestValue } from './readings';
 
 export const TARGET_RISE_PCT_RANGE: NumberRange = { ...DOUGH_RISE_PCT_RANGE, min: 10 };
 
-const DOUBLED_RISE_PCT = 100;
 const RISE_STEP_PCT = 5;
 
 /** From The Sourdough Journey. A warmer dough ferments for longer in the fridge, so it stops lower. */

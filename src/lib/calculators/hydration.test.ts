@@ -68,7 +68,7 @@ describe('adjustWater', () => {
       ingredients: [flour, buildIngredient('Water', 700, 'water', { stageId: 'poolish' })],
       stages: [buildStage('Poolish', 720, { kind: 'preferment' })],
     });
-    expect(adjustWater(recipe, 60, 'Water')).toEqual({ error: 'tooWet' });
+    expect(adjustWater(recipe, 60, 'Water')).toEqual({ error: 'excessWater' });
   });
 
   it('reports a dough without flour', () => {

@@ -31,7 +31,7 @@ export const DEFAULT_HYDRATION_INPUTS: HydrationInputs = {
 };
 
 type WaterAdjustment =
-  | { error: 'noFlour' | 'tooWet' }
+  | { error: 'noFlour' | 'excessWater' }
   | { error?: undefined; deltaGrams: number; ingredients: Ingredient[] };
 
 /** Returns the rows that weigh something, or undefined while an input that they need is missing. */
@@ -72,7 +72,7 @@ export function adjustWater(dough: Dough, targetPct: number, waterName: string):
     return { deltaGrams: grams, ingredients };
   }
 
-  if (grams > sumBy(waterRows, (row) => row.grams)) return { error: 'tooWet' };
+  if (grams > sumBy(waterRows, (row) => row.grams)) return { error: 'excessWater' };
   const ingredients = allocatePortions(waterRows, grams).reduce(
     (rows, portion) => adjustGrams(rows, portion.id, -portion.grams),
     dough.ingredients,

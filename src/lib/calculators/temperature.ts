@@ -39,7 +39,7 @@ export const FRICTION_PRESETS = [
 const MAX_USABLE_WATER_TEMP_C = 60;
 export const MAX_YEAST_WATER_TEMP_C = 40;
 const MIN_LUKEWARM_TEMP_C = 27;
-export const USUAL_DOUGH_TEMP_C = { min: 23, max: 27 };
+export const RECOMMENDED_DOUGH_TEMP_C = { min: 23, max: 27 };
 
 export type WaterTempBand = 'belowFreezing' | 'cool' | 'lukewarm' | 'hot' | 'tooHot';
 export type DoughTempBand = 'cool' | 'usual' | 'warm';
@@ -105,6 +105,6 @@ export function classifyWaterTemperature(tempC: number): WaterTempBand {
 }
 
 export function classifyDoughTemperature(tempC: number): DoughTempBand {
-  if (tempC < USUAL_DOUGH_TEMP_C.min) return 'cool';
-  return tempC > USUAL_DOUGH_TEMP_C.max ? 'warm' : 'usual';
+  if (tempC < RECOMMENDED_DOUGH_TEMP_C.min) return 'cool';
+  return tempC > RECOMMENDED_DOUGH_TEMP_C.max ? 'warm' : 'usual';
 }

@@ -45,12 +45,14 @@ export function applyStageDurations(
   });
 }
 
-function isWarmRise({ kind, durationMin }: Stage): boolean {
+function isTemperatureDependent({ kind, durationMin }: Stage): boolean {
   return (kind === 'bulk' || kind === 'proof') && durationMin > 0;
 }
 
 export function isTemperatureAdjustable(recipe: RecipeContent): boolean {
-  return isTemperatureReliable(getReferenceTempC(recipe)) && recipe.stages.some(isWarmRise);
+  return (
+    isTemperatureReliable(getReferenceTempC(recipe)) && recipe.stages.some(isTemperatureDependent)
+  );
 }
 
 /** Also sets the recipe's `doughTempC`, so that the bulk monitor does not scale a second time. */
@@ -60,7 +62,7 @@ export function applyDoughTemperature<Content extends RecipeContent>(
 ): Content {
   if (doughTempC === undefined || !isTemperatureAdjustable(recipe)) return recipe;
   const stages = recipe.stages.map((stage) => {
-    if (!isWarmRise(stage)) return stage;
+    if (!isTemperatureDependent(stage)) return stage;
     const { durationMin } = stage;
     const adjustedMin = adjustDurationForTemperature({
       durationMin,

@@ -1,8 +1,7 @@
 // A cycle is one feeding and the rises logged before the next. Every list is oldest first.
-import { removeFloatError } from '../math';
+import { calculateRisePct } from '../rise';
 import type { StarterLog } from './starter';
 
-export const DOUBLED_RISE_PCT = 100;
 export const MIN_HEALTHY_RISE_PCT = 50;
 
 /** A reading counts as close to its cycle's maximum from this fraction of it. */
@@ -17,11 +16,6 @@ export interface RisePoint {
 export interface Cycle {
   feeding: StarterLog;
   readings: RisePoint[];
-}
-
-/** A level below the baseline counts as no rise. */
-export function calculateRisePct(heightMm: number, baselineMm: number): number {
-  return Math.max(0, removeFloatError(((heightMm - baselineMm) * 100) / baselineMm));
 }
 
 export function findFeedingAt(logs: readonly StarterLog[], time: number): StarterLog | undefined {

@@ -58,10 +58,11 @@ export function isSameRatio(first: FeedingRatio, second: FeedingRatio): boolean 
   );
 }
 
-/** The presets, followed by `usualRatio` when it is none of them. */
-export function listRatioOptions(usualRatio: FeedingRatio | undefined): FeedingRatio[] {
-  const isCustom = usualRatio && !RATIO_PRESETS.some((preset) => isSameRatio(usualRatio, preset));
-  return isCustom ? [...RATIO_PRESETS, usualRatio] : RATIO_PRESETS;
+/** The presets, followed by `previousRatio` when it is none of them. */
+export function listRatioOptions(previousRatio: FeedingRatio | undefined): FeedingRatio[] {
+  const isCustom =
+    previousRatio && !RATIO_PRESETS.some((preset) => isSameRatio(previousRatio, preset));
+  return isCustom ? [...RATIO_PRESETS, previousRatio] : RATIO_PRESETS;
 }
 
 export function getTotalParts({ flourParts, waterParts }: FeedingRatio): number {

@@ -45,12 +45,14 @@ describe('estimatePeak without history', () => {
     ['took three days', { 72: 120 }],
     ['peaked within the lag time', { 1: 120 }],
   ])('is rough when the second cycle %s', (_description, readings) => {
-    expect(estimatePeak(buildHistory([FIVE_HOUR_READINGS, readings]), {}).isRough).toBe(true);
+    expect(estimatePeak(buildHistory([FIVE_HOUR_READINGS, readings]), {}).isLowConfidence).toBe(
+      true,
+    );
   });
 
   it('does not count the current cycle as history', () => {
     const cycles = buildHistory([FIVE_HOUR_READINGS], buildCycle(0, FIVE_HOUR_READINGS));
-    expect(estimatePeak(cycles, {}).isRough).toBe(true);
+    expect(estimatePeak(cycles, {}).isLowConfidence).toBe(true);
   });
 });
 
@@ -61,7 +63,7 @@ describe('estimatePeak with history', () => {
     expect(estimatePeak(cycles, { tempC: 24 })).toEqual({
       durationMin: 300,
       risePct: 150,
-      isRough: false,
+      isLowConfidence: false,
     });
   });
 
@@ -84,7 +86,7 @@ describe('estimatePeak with history', () => {
   });
 
   it('is rough outside the reliable temperature range', () => {
-    expect(estimatePeak(cycles, { tempC: 10 }).isRough).toBe(true);
+    expect(estimatePeak(cycles, { tempC: 10 }).isLowConfidence).toBe(true);
   });
 
   it('ignores one outlier', () => {

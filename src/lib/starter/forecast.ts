@@ -5,15 +5,9 @@ import {
   isTemperatureReliable,
 } from '../fermentation';
 import { sumBy } from '../math';
+import { DOUBLED_RISE_PCT } from '../rise';
 import { MIN_PER_HOUR, MS_PER_MIN } from '../time';
-import {
-  type Cycle,
-  DOUBLED_RISE_PCT,
-  findPeak,
-  hasFallen,
-  MIN_HEALTHY_RISE_PCT,
-  type RisePoint,
-} from './cycles';
+import { type Cycle, findPeak, hasFallen, MIN_HEALTHY_RISE_PCT, type RisePoint } from './cycles';
 import { DEFAULT_RATIO, type FeedingRatio, getFeedingRatio, getTotalParts } from './feeding';
 
 const LAG_MIN = 90;
@@ -38,11 +32,11 @@ interface PeakSample extends FeedingConditions {
 interface PeakEstimate {
   durationMin: number;
   risePct: number;
-  isRough: boolean;
+  isLowConfidence: boolean;
 }
 
 export interface PeakForecast extends RisePoint {
-  isRough: boolean;
+  isLowConfidence: boolean;
 }
 
 function getMedian(values: readonly number[]): number {
@@ -101,7 +95,7 @@ export function estimatePeak(
   return {
     durationMin: getMedian(durationsMin),
     risePct: getMedian(samples.map(({ risePct }) => risePct)),
-    isRough: !hasHistory || !isTemperatureReliable(actualTempC),
+    isLowConfidence: !hasHistory || !isTemperatureReliable(actualTempC),
   };
 }
 
@@ -109,19 +103,19 @@ export function estimatePeak(
 export function forecastPeak(cycles: readonly Cycle[]): PeakForecast | undefined {
   const cycle = cycles.at(-1);
   if (!cycle) return undefined;
-  const { durationMin, risePct, isRough } = estimatePeak(cycles, getConditions(cycle));
+  const { durationMin, risePct, isLowConfidence } = estimatePeak(cycles, getConditions(cycle));
   const durationMs = durationMin * MS_PER_MIN;
   const estimatedTime = cycle.feeding.loggedAt + durationMs;
 
   const highestPoint = findPeak(cycle);
-  if (!highestPoint) return { time: estimatedTime, risePct, isRough };
-  if (hasFallen(cycle)) return { ...highestPoint, isRough: false };
+  if (!highestPoint) return { time: estimatedTime, risePct, isLowConfidence };
+  if (hasFallen(cycle)) return { ...highestPoint, isLowConfidence: false };
 
   const remainingFraction = Math.max(0, 1 - highestPoint.risePct / risePct);
   const earliestTime = highestPoint.time + remainingFraction * ACTIVE_RISE_FRACTION * durationMs;
   return {
     time: Math.max(estimatedTime, earliestTime),
     risePct: Math.max(risePct, highestPoint.risePct),
-    isRough,
+    isLowConfidence,
   };
 }

@@ -1,5 +1,6 @@
+import { DOUBLED_RISE_PCT } from '../rise';
 import { getAgeDays } from './age';
-import { DOUBLED_RISE_PCT, findPeak, MIN_HEALTHY_RISE_PCT } from './cycles';
+import { findPeak, MIN_HEALTHY_RISE_PCT } from './cycles';
 import type { StarterOverview } from './status';
 
 const ESTABLISHED_AGE_DAYS = 14;

@@ -19,7 +19,7 @@ import { ListCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Layout';
 import { ListRow } from '@/ui/ListRow';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { Section } from '@/ui/Section';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
@@ -61,16 +61,13 @@ function describeTargetSource({ formatTemperature }: Formatter, bulk: LoggedStag
 export function BulkDetails({ bulk, timer }: BulkDetailsProps): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const estimate = estimateBulk(bulk);
 
   async function handleDelete(reading: DoughReading): Promise<void> {
     const { isSuccess } = await runCommand(deleteReading, bulk, reading.loggedAt);
     if (!isSuccess) return;
-    showToast({
-      message: t('bulk.reading.deleted'),
-      action: { label: t('common.undo'), onPress: () => runCommand(saveReading, bulk, reading) },
-    });
+    showUndoToast(t('bulk.reading.deleted'), () => runCommand(saveReading, bulk, reading));
   }
 
   return (

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { type ReadingInput, saveReading } from '@/commands/bulk';
+import { saveReading } from '@/commands/bulk';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
-import { createNumberInput, readNumberInput } from '@/i18n/numberInput';
 import type { LoggedStage } from '@/lib/bulk/loggedStage';
 import { DOUGH_RISE_PCT_RANGE } from '@/lib/bulk/readings';
-import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldRow } from '@/ui/form/FieldRow';
 import { FormChipGroup, FormNumberField } from '@/ui/form/FormFields';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
+import { FormPresetChips } from '@/ui/form/FormPresetChips';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { goBack } from '@/ui/screen/goBack';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -25,25 +22,12 @@ const RISE_PRESETS_PCT = [10, 20, 30, 40, 50, 75, 100];
 
 function ReadingForm({ bulk }: { bulk: LoggedStage }): ReactNode {
   const formatter = useFormatter();
-  const runCommand = useRunCommand();
-  const { control, handleSubmit, setValue, clearErrors } = useValidatedForm(
+  const { control, handleSubmit } = useValidatedForm(
     createReadingSchema,
     createReadingValues(formatter, bulk.log),
   );
-  const [mode, riseInput] = useWatch({ control, name: ['mode', 'risePct'] });
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
-
-  function handlePreset(risePct: number): void {
-    setValue('risePct', createNumberInput(formatter, risePct, 'percent'), { shouldDirty: true });
-    clearErrors();
-  }
-
-  async function handleSave(reading: ReadingInput): Promise<void> {
-    const { isSuccess } = await runCommand(saveReading, bulk, reading);
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
-  }
+  const mode = useWatch({ control, name: 'mode' });
+  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty);
 
   return (
     <Sheet
@@ -52,7 +36,7 @@ function ReadingForm({ bulk }: { bulk: LoggedStage }): ReactNode {
         <Button
           variant="primary"
           label={t('bulk.reading.save')}
-          onPress={handleSubmit(handleSave)}
+          onPress={handleSubmit((reading) => saveAndClose(saveReading, bulk, reading))}
         />
       }
     >
@@ -77,15 +61,13 @@ function ReadingForm({ bulk }: { bulk: LoggedStage }): ReactNode {
             quantity="percent"
             label={t('bulk.reading.rise')}
           />
-          <ChipGroup
+          <FormPresetChips
+            control={control}
+            name="risePct"
             layout="scroll"
             label={t('bulk.reading.presets')}
-            options={RISE_PRESETS_PCT.map((value) => ({
-              value,
-              label: formatter.formatPercent(value),
-            }))}
-            value={readNumberInput(formatter, riseInput, DOUGH_RISE_PCT_RANGE)}
-            onChange={handlePreset}
+            range={DOUGH_RISE_PCT_RANGE}
+            presets={RISE_PRESETS_PCT}
           />
         </>
       ) : (

@@ -14,12 +14,10 @@ import {
   suggestTargetRisePct,
   TARGET_RISE_PCT_RANGE,
 } from '@/lib/bulk/targetRise';
-import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { FormNumberField } from '@/ui/form/FormFields';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { goBack } from '@/ui/screen/goBack';
 import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -33,17 +31,13 @@ function createTargetSchema(
 
 function TargetRiseForm({ bulk }: { bulk: LoggedStage }): ReactNode {
   const formatter = useFormatter();
-  const runCommand = useRunCommand();
   const { control, handleSubmit } = useValidatedForm(createTargetSchema, {
     targetRisePct: createNumberInput(formatter, getTargetRisePct(bulk), 'percent'),
   });
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty);
 
   async function saveTarget(targetRisePct: number | undefined): Promise<void> {
-    const { isSuccess } = await runCommand(setTargetRise, bulk, targetRisePct);
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
+    await saveAndClose(setTargetRise, bulk, targetRisePct);
   }
 
   return (

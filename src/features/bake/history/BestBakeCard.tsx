@@ -5,7 +5,7 @@ import { formatDurationMin } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
-import { summarizeBake } from '@/lib/bulk/loggedStage';
+import { summarizeBake } from '@/lib/bulk/bakeSummary';
 import { useBestBake } from '@/state/bakes';
 import { useCurrentMinute } from '@/state/clock';
 import { ListCard } from '@/ui/Card';

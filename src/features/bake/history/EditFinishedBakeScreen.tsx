@@ -8,11 +8,9 @@ import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { Bake, BakeReview } from '@/lib/bake';
 import { useFinishedBake } from '@/state/bakes';
-import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
 
@@ -20,21 +18,12 @@ import { ReviewFields } from '../ReviewFields';
 import { createReviewSchema, createReviewValues } from '../reviewForm';
 
 function ReviewEditor({ bake }: { bake: Bake }): ReactNode {
-  const runCommand = useRunCommand();
   const initialValues = createReviewValues(useFormatter(), bake);
   const { control, handleSubmit } = useValidatedForm(createReviewSchema, initialValues);
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty);
 
   async function handleSave({ rating, ambientTempC, note }: BakeReview): Promise<void> {
-    const { isSuccess } = await runCommand(saveFinishedBake, {
-      ...bake,
-      rating,
-      ambientTempC,
-      note,
-    });
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
+    await saveAndClose(saveFinishedBake, { ...bake, rating, ambientTempC, note });
   }
 
   return (

@@ -6,7 +6,7 @@ import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { formatScaleFactor } from '@/i18n/recipeText';
 import type { Bake } from '@/lib/bake';
-import { getBakeDurationMin } from '@/lib/bulk/loggedStage';
+import { getBakeDurationMin } from '@/lib/bulk/bakeSummary';
 import { useCurrentMinute } from '@/state/clock';
 import { spacing } from '@/theme/tokens';
 import { Divider, HighlightCard } from '@/ui/Card';

@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Column } from '@/ui/Layout';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
@@ -26,17 +26,14 @@ import { StageTimes } from './StageTimes';
 
 function FinishedBake({ bake }: { bake: Bake }): ReactNode {
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const loggedStages = listLoggedStages(bake);
 
   async function handleDelete(): Promise<void> {
     const { isSuccess } = await runCommand(deleteFinishedBake, bake.id);
     if (!isSuccess) return;
     goBack();
-    showToast({
-      message: t('bake.finished.deleted'),
-      action: { label: t('common.undo'), onPress: () => runCommand(saveFinishedBake, bake) },
-    });
+    showUndoToast(t('bake.finished.deleted'), () => runCommand(saveFinishedBake, bake));
   }
 
   return (

@@ -12,12 +12,12 @@ import { spacing } from '@/theme/tokens';
 import { FieldError } from '@/ui/form/FieldError';
 import { NumberField } from '@/ui/form/NumberField';
 import { TextField } from '@/ui/form/TextField';
+import { useControlledNumber } from '@/ui/form/useControlledNumber';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
-import { useControlledNumber } from '../shared/CalculatorField';
 import { getRowName } from './bakersPercentCalculation';
 import { FormulaRowDetails } from './FormulaRowDetails';
 

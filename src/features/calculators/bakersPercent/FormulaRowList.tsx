@@ -13,7 +13,7 @@ import type { EditableInputs } from '@/state/calculators';
 import { useServices } from '@/state/services';
 import { ListCard } from '@/ui/Card';
 import { AddRow } from '@/ui/ListRow';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 
 import { getRowName } from './bakersPercentCalculation';
 import { FormulaRowFields } from './FormulaRowFields';
@@ -23,7 +23,7 @@ export function FormulaRowList({
   onChange,
 }: EditableInputs<BakersPercentInputs>): ReactNode {
   const { createId } = useServices();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const { entryMode } = inputs;
   const result = calculateBakersPercent(inputs);
   const { ingredients, flourGrams } = result.error ? { ingredients: [], flourGrams: 0 } : result;
@@ -53,10 +53,9 @@ export function FormulaRowList({
 
   function handleRemove(removedRow: FormulaRow, index: number): void {
     onChange(({ rows }) => ({ rows: rows.filter((row) => row.id !== removedRow.id) }));
-    showToast({
-      message: t('editor.row.removed', { name: getRowName(removedRow.name, index) }),
-      action: { label: t('common.undo'), onPress: () => restoreRow(removedRow, index) },
-    });
+    showUndoToast(t('editor.row.removed', { name: getRowName(removedRow.name, index) }), () =>
+      restoreRow(removedRow, index),
+    );
   }
 
   return (

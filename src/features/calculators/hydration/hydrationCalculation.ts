@@ -16,7 +16,7 @@ import {
 const WATER_NAME = t('editor.roles.water');
 const REFUSALS = {
   noFlour: t('recipes.formula.noFlour'),
-  tooWet: t('calculators.hydration.tooWet'),
+  excessWater: t('calculators.hydration.excessWater'),
 };
 
 function getWaterUpdate(recipe: Dough, targetPct: number): RecipeUpdate {

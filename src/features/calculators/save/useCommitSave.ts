@@ -5,7 +5,7 @@ import { createRecipe, deleteRecipe, updateRecipe } from '@/commands/recipes';
 import { t } from '@/i18n/i18n';
 import type { Recipe, RecipeContent } from '@/lib/recipe';
 import { useRunCommand } from '@/state/useRunCommand';
-import { useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { goBack } from '@/ui/screen/goBack';
 
 import type { NoteContent } from '../shared/calculation';
@@ -18,14 +18,10 @@ import type { PendingSave } from './pendingSave';
 export function useCommitSave(): (save: PendingSave) => Promise<void> {
   const runCommand = useRunCommand();
   const navigation = useNavigation();
-  const { showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
 
-  function offerUndo(message: string, onUndo: () => void): void {
-    showToast({
-      icon: 'checkmark-circle',
-      message,
-      action: { label: t('common.undo'), onPress: onUndo },
-    });
+  function showSavedToast(message: string, onUndo: () => void): void {
+    showUndoToast(message, onUndo, 'checkmark-circle');
   }
 
   async function undoCreate(recipeId: string): Promise<void> {
@@ -42,21 +38,23 @@ export function useCommitSave(): (save: PendingSave) => Promise<void> {
     });
     if (recipeId === undefined) return;
     router.replace(`/recipes/${recipeId}`);
-    offerUndo(t('calculators.save.created'), () => undoCreate(recipeId));
+    showSavedToast(t('calculators.save.created'), () => undoCreate(recipeId));
   }
 
   async function commitUpdate(recipe: Recipe, content: RecipeContent): Promise<void> {
     const { isSuccess } = await runCommand(updateRecipe, recipe.id, content);
     if (!isSuccess) return;
     router.replace(`/recipes/${recipe.id}`);
-    offerUndo(t('calculators.save.updated'), () => runCommand(updateRecipe, recipe.id, recipe));
+    showSavedToast(t('calculators.save.updated'), () =>
+      runCommand(updateRecipe, recipe.id, recipe),
+    );
   }
 
   async function commitNote(recipe: Recipe, note: NoteContent): Promise<void> {
     const { value: noteId } = await runCommand(saveNote, { ...note, recipeId: recipe.id });
     if (noteId === undefined) return;
     goBack();
-    offerUndo(t('calculators.save.noted', { name: recipe.name }), () =>
+    showSavedToast(t('calculators.save.noted', { name: recipe.name }), () =>
       runCommand(deleteNote, noteId),
     );
   }

@@ -7,8 +7,8 @@ import {
   classifyDoughTemperature,
   type DoughTempBand,
   getPredictedDoughTemperature,
+  RECOMMENDED_DOUGH_TEMP_C,
   type TemperatureInputs,
-  USUAL_DOUGH_TEMP_C,
 } from '@/lib/calculators/temperature';
 import type { EditableInputs } from '@/state/calculators';
 import { Callout } from '@/ui/Callout';
@@ -26,8 +26,8 @@ function DoughAdvice({ band }: { band: DoughTempBand }): ReactNode {
       tone={band === 'usual' ? 'timer' : 'accent'}
       title={t(`calculators.doughTemperature.advice.${band}.title`)}
       message={t(`calculators.doughTemperature.advice.${band}.message`, {
-        min: formatTemperature(USUAL_DOUGH_TEMP_C.min),
-        max: formatTemperature(USUAL_DOUGH_TEMP_C.max),
+        min: formatTemperature(RECOMMENDED_DOUGH_TEMP_C.min),
+        max: formatTemperature(RECOMMENDED_DOUGH_TEMP_C.max),
       })}
     />
   );

@@ -7,24 +7,22 @@ import type { Starter } from '@/lib/starter/starter';
 import { useRunCommand } from '@/state/useRunCommand';
 import { IconButton } from '@/ui/IconButton';
 import { type MenuItem, useOverlay } from '@/ui/overlay/useOverlay';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { goBack } from '@/ui/screen/goBack';
 
 export function StarterMenuButton({ starter }: { starter: Starter }): ReactNode {
   const runCommand = useRunCommand();
   const { showDialog, showMenu, showToast } = useOverlay();
+  const showUndoToast = useUndoToast();
   const { id, name, isArchived } = starter;
 
   async function handleArchive(): Promise<void> {
     const { isSuccess } = await runCommand(updateStarter, id, { isArchived: true });
     if (!isSuccess) return;
     goBack();
-    showToast({
-      message: t('starter.archive.done', { name }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runCommand(updateStarter, id, { isArchived: false }),
-      },
-    });
+    showUndoToast(t('starter.archive.done', { name }), () =>
+      runCommand(updateStarter, id, { isArchived: false }),
+    );
   }
 
   async function handleDelete(): Promise<void> {

@@ -22,7 +22,7 @@ export function StatusCard({ status, now }: { status: StarterStatus; now: number
         <Column flex={1} gap="xs">
           <Text variant="label">{describePhase(status, now)}</Text>
           <Text variant="title">{formatHeadline(formatter, status, now)}</Text>
-          {status.forecast?.isRough && <Badge label={t('starter.status.roughGuess')} />}
+          {status.forecast?.isLowConfidence && <Badge label={t('starter.status.roughGuess')} />}
           <FeedingDue status={status} now={now} variant="bodyBold" />
         </Column>
         {!isCompact && <StarterJar risePct={status.latestRisePct} height={112} />}

@@ -11,11 +11,10 @@ import type { Starter } from '@/lib/starter/starter';
 import { useCurrentMinute } from '@/state/clock';
 import { useStarterDetail } from '@/state/starters';
 import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/form/FormFields';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
 
@@ -31,7 +30,7 @@ function StarterEditor({ starter }: { starter?: Starter }): ReactNode {
     () => createStarterSchema(formatter, { starter, openedAt }),
     createStarterValues(formatter, { starter, openedAt }),
   );
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
+  const { saveAndClose, markSaved } = useSaveAndClose(useFormState({ control }).isDirty);
 
   async function handleCreate({ content, lastFedAt }: StarterFormOutput): Promise<void> {
     const { value: starterId } = await runCommand(createStarter, content, lastFedAt);
@@ -40,15 +39,8 @@ function StarterEditor({ starter }: { starter?: Starter }): ReactNode {
     router.replace(`/starters/${starterId}`);
   }
 
-  async function handleUpdate(starterId: string, { content }: StarterFormOutput): Promise<void> {
-    const { isSuccess } = await runCommand(updateStarter, starterId, content);
-    if (!isSuccess) return;
-    markSaved();
-    goBack();
-  }
-
   const handleSave = handleSubmit((output) =>
-    starter ? handleUpdate(starter.id, output) : handleCreate(output),
+    starter ? saveAndClose(updateStarter, starter.id, output.content) : handleCreate(output),
   );
 
   return (

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
-import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
-import { createNumberInput, readNumberInput } from '@/i18n/numberInput';
 import { AGE_UNITS } from '@/lib/starter/age';
 import { FEED_INTERVAL_HR_RANGE } from '@/lib/starter/starter';
 import { Card, Divider } from '@/ui/Card';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { FormChipGroup, FormNumberField, FormSwitchRow, FormTextField } from '@/ui/form/FormFields';
+import { FormPresetChips } from '@/ui/form/FormPresetChips';
 
 import type { StarterFormOutput, StarterFormValues } from './starterForm';
 
@@ -59,8 +57,6 @@ export function CultureFields({ control }: FieldsProps): ReactNode {
 }
 
 export function ScheduleFields({ control }: FieldsProps): ReactNode {
-  const formatter = useFormatter();
-  const { field } = useController({ control, name: 'feedIntervalHr' });
   return (
     <Card>
       <FormNumberField
@@ -69,15 +65,13 @@ export function ScheduleFields({ control }: FieldsProps): ReactNode {
         quantity="hours"
         label={t('starter.form.interval')}
       />
-      <ChipGroup
+      <FormPresetChips
+        control={control}
+        name="feedIntervalHr"
         layout="stretch"
         label={t('starter.form.intervalPresets')}
-        options={INTERVAL_PRESETS_HR.map((value) => ({
-          value,
-          label: formatter.formatQuantity(value, 'hours'),
-        }))}
-        value={readNumberInput(formatter, field.value, FEED_INTERVAL_HR_RANGE)}
-        onChange={(intervalHr) => field.onChange(createNumberInput(formatter, intervalHr, 'hours'))}
+        range={FEED_INTERVAL_HR_RANGE}
+        presets={INTERVAL_PRESETS_HR}
       />
       <FormSwitchRow
         control={control}

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Line, Path, Svg } from 'react-native-svg';
 
-import { DOUBLED_RISE_PCT } from '@/lib/starter/cycles';
+import { DOUBLED_RISE_PCT } from '@/lib/rise';
 import type { RiseSeries } from '@/lib/starter/graph';
 import { useTheme } from '@/theme/ThemeProvider';
+import { buildAreaPath, buildLinePath } from '@/ui/chart/curvePaths';
 
 import {
-  buildCurvePaths,
   getMarkerPositions,
+  getPositions,
   GRAPH_HEIGHT,
   type GraphLayout,
   PLOT_BOTTOM,
@@ -28,11 +29,14 @@ export function GraphPlot({ series, layout }: GraphPartProps): ReactNode {
   const { width, yScale, riseTicks } = layout;
   const { lineWidth, markerRadius, markerOutline } =
     series.feedingTimes.length > MAX_SPARSE_FEEDING_COUNT ? DENSE_SIZES : SPARSE_SIZES;
-  const curves = series.lines.map((points) => buildCurvePaths(points, layout));
+  const curves = series.lines.map((points) => getPositions(points, layout));
 
   return (
     <Svg width={width} height={GRAPH_HEIGHT}>
-      <Path d={curves.map(({ areaPath }) => areaPath).join('')} fill={colors.timerMuted} />
+      <Path
+        d={curves.map((curve) => buildAreaPath(curve, PLOT_BOTTOM)).join('')}
+        fill={colors.timerMuted}
+      />
       {riseTicks.map((risePct) => (
         <Line
           key={risePct}
@@ -45,8 +49,8 @@ export function GraphPlot({ series, layout }: GraphPartProps): ReactNode {
         />
       ))}
       <G fill="none" stroke={colors.timerStrong} strokeWidth={lineWidth} strokeLinecap="round">
-        <Path d={curves.map(({ linePath }) => linePath).join('')} />
-        <Path d={buildCurvePaths(series.forecastLine, layout).linePath} strokeDasharray="2 6" />
+        <Path d={curves.map(buildLinePath).join('')} />
+        <Path d={buildLinePath(getPositions(series.forecastLine, layout))} strokeDasharray="2 6" />
       </G>
       {getMarkerPositions(series.feedingTimes, layout, 2.2 * markerRadius).map((x) => (
         <Circle

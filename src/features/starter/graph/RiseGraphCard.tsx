@@ -1,6 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
@@ -17,6 +16,7 @@ import {
 import type { StarterStatus } from '@/lib/starter/status';
 import { type StarterDetail, useStarterLogsSince } from '@/state/starters';
 import { Card } from '@/ui/Card';
+import { ChartFrame } from '@/ui/chart/ChartFrame';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
@@ -43,29 +43,29 @@ function describeReadings(formatter: Formatter, series: RiseSeries): string {
   });
 }
 
-function RiseGraph({ series, now }: { series: RiseSeries; now: number }): ReactNode {
-  const formatter = useFormatter();
-  const [width, setWidth] = useState(0);
-  const layout = width > 0 ? createGraphLayout(series, width) : undefined;
-  const summary = describeReadings(formatter, series);
+interface RiseGraphProps {
+  series: RiseSeries;
+  now: number;
+}
 
+function GraphLayers({ series, now, width }: RiseGraphProps & { width: number }): ReactNode {
+  const layout = createGraphLayout(series, width);
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={t('starter.graph.label', { summary })}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{ height: GRAPH_HEIGHT }}
-      >
-        {layout && (
-          <>
-            <GraphPlot series={series} layout={layout} />
-            <AxisLabels layout={layout} />
-            <GraphCursor series={series} layout={layout} now={now} />
-          </>
-        )}
-      </View>
+      <GraphPlot series={series} layout={layout} />
+      <AxisLabels layout={layout} />
+      <GraphCursor series={series} layout={layout} now={now} />
+    </>
+  );
+}
+
+function RiseGraph({ series, now }: RiseGraphProps): ReactNode {
+  const summary = describeReadings(useFormatter(), series);
+  return (
+    <>
+      <ChartFrame label={t('starter.graph.label', { summary })} height={GRAPH_HEIGHT}>
+        {(width) => <GraphLayers series={series} now={now} width={width} />}
+      </ChartFrame>
       <Text variant="caption" color="textSecondary" aria-hidden>
         {series.forecastLine.length > 0 ? `${summary} ${t('starter.graph.forecast')}` : summary}
       </Text>

@@ -1,9 +1,10 @@
 // Converts a rise series to pixels.
 import { type ScaleLinear, scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
-import { area, curveMonotoneX, line } from 'd3-shape';
 
-import { DOUBLED_RISE_PCT, type RisePoint } from '@/lib/starter/cycles';
+import { DOUBLED_RISE_PCT } from '@/lib/rise';
+import type { RisePoint } from '@/lib/starter/cycles';
 import type { RiseSeries } from '@/lib/starter/graph';
+import type { Position } from '@/ui/chart/curvePaths';
 
 export const GRAPH_HEIGHT = 190;
 export const TIME_LABEL_WIDTH = 68;
@@ -54,19 +55,11 @@ export function createGraphLayout(series: RiseSeries, width: number): GraphLayou
   };
 }
 
-/** Monotone interpolation never draws a curve higher than its highest reading. */
-export function buildCurvePaths(
+export function getPositions(
   points: readonly RisePoint[],
   { xScale, yScale }: GraphLayout,
-): { linePath: string; areaPath: string } {
-  const positions = points.map(({ time, risePct }): [number, number] => [
-    xScale(time),
-    yScale(risePct),
-  ]);
-  return {
-    linePath: line().curve(curveMonotoneX)(positions) ?? '',
-    areaPath: area().y0(PLOT_BOTTOM).curve(curveMonotoneX)(positions) ?? '',
-  };
+): Position[] {
+  return points.map(({ time, risePct }) => [xScale(time), yScale(risePct)]);
 }
 
 /** Returns the x of each feeding, omitting those within `minDistance` of the previous marker. */

@@ -83,7 +83,7 @@ export function FeedingWeightFields({
   return (
     <>
       <RatioChips
-        usualRatio={getFeedingRatio(previousWeights)}
+        previousRatio={getFeedingRatio(previousWeights)}
         value={getFeedingRatio(weights)}
         onChange={handleSelectRatio}
       />

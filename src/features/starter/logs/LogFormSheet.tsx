@@ -1,19 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  type FieldErrors,
-  type FieldValues,
-  type UseFormReturn,
-  useFormState,
-} from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { deleteStarterLog, saveStarterLog, type StarterLogInput } from '@/commands/starterLogs';
 import { t } from '@/i18n/i18n';
 import { useRunCommand } from '@/state/useRunCommand';
+import { useSaveAndClose } from '@/state/useSaveAndClose';
 import { Button } from '@/ui/Button';
-import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { Row } from '@/ui/Layout';
-import { useOverlay } from '@/ui/overlay/useOverlay';
-import { goBack } from '@/ui/screen/goBack';
+import { useUndoToast } from '@/ui/overlay/useUndoToast';
 import { Sheet } from '@/ui/screen/Sheet';
 
 import type { LogFormProps } from './logFormProps';
@@ -38,34 +32,19 @@ export function LogFormSheet<Values extends FieldValues>({
   children,
 }: LogFormSheetProps<Values>): ReactNode {
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
-  const markSaved = useDiscardGuard(useFormState({ control }).isDirty);
-
-  function closeSheet(): void {
-    markSaved();
-    goBack();
-  }
+  const showUndoToast = useUndoToast();
+  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty);
 
   async function handleSave({ baselineMm, ...fields }: LogFormOutput): Promise<void> {
     const input = { ...fields, id: editedLog?.id, starterId };
-    const { isSuccess } = await runCommand(saveStarterLog, input, baselineMm);
-    if (isSuccess) closeSheet();
-  }
-
-  // Other invalid fields take the focus. The time does not, and may be scrolled out of view.
-  function handleInvalid(errors: FieldErrors<Values>): void {
-    if (errors.loggedAt) showToast({ icon: 'alert-circle', message: t('editor.errors.summary') });
+    await saveAndClose(saveStarterLog, input, baselineMm);
   }
 
   async function handleDelete(): Promise<void> {
     if (!editedLog) return;
-    const { isSuccess } = await runCommand(deleteStarterLog, editedLog.id);
+    const { isSuccess } = await saveAndClose(deleteStarterLog, editedLog.id);
     if (!isSuccess) return;
-    closeSheet();
-    showToast({
-      message: t('starter.history.deleted'),
-      action: { label: t('common.undo'), onPress: () => runCommand(saveStarterLog, editedLog) },
-    });
+    showUndoToast(t('starter.history.deleted'), () => runCommand(saveStarterLog, editedLog));
   }
 
   return (
@@ -78,7 +57,7 @@ export function LogFormSheet<Values extends FieldValues>({
             variant="primary"
             flex={1}
             label={t(`starter.${kind}.save`)}
-            onPress={handleSubmit(handleSave, handleInvalid)}
+            onPress={handleSubmit(handleSave)}
           />
         </Row>
       }

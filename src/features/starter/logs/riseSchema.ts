@@ -4,7 +4,8 @@ import { createNumberSchema, createOptionalNumberSchema } from '@/i18n/fieldSche
 import type { Formatter } from '@/i18n/formatter';
 import { t } from '@/i18n/i18n';
 import { createNumberInput, type NumberInput } from '@/i18n/numberInput';
-import { calculateRisePct, findFeedingAt } from '@/lib/starter/cycles';
+import { calculateRisePct } from '@/lib/rise';
+import { findFeedingAt } from '@/lib/starter/cycles';
 import { HEIGHT_MM_RANGE, RISE_PCT_RANGE, type StarterLog } from '@/lib/starter/starter';
 
 import { pastTimeSchema, type TimeInput } from '../timeInput';

@@ -2,7 +2,7 @@ import { getTimeAfter } from '@test/clock';
 import { buildBulk } from '@test/plannerFactories';
 
 import { advanceStage } from '../bake';
-import { summarizeBake } from './loggedStage';
+import { summarizeBake } from './bakeSummary';
 
 it('summarises the bulk by its actual duration and mean temperature', () => {
   const readings = [
