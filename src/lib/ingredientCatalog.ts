@@ -4,7 +4,7 @@ import { z } from 'zod';
 import catalogJson from '@/data/ingredients.json';
 
 import { INGREDIENT_ROLES } from './recipe';
-import { normalizeSearchText } from './search';
+import { normalizeWords } from './recipeImport/text/words';
 
 const catalogEntrySchema = z.object({
   name: z.string(),
@@ -28,9 +28,7 @@ export const INGREDIENT_CATALOG: readonly CatalogEntry[] = z
 
 /** Surrounds each word with single spaces, so that a substring match is a whole-word match. */
 function padWords(text: string): string {
-  return ` ${normalizeSearchText(text)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim()} `;
+  return ` ${normalizeWords(text)} `;
 }
 
 const PHRASES = [

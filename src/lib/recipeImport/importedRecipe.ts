@@ -18,7 +18,8 @@ export type ReviewReason =
   | 'outlier'
   | 'durationRange'
   | 'multipleDurations'
-  | 'assumedDuration';
+  | 'assumedDuration'
+  | 'assumedInterval';
 
 /** Marks a row whose values are estimated rather than stated. */
 export interface Review {

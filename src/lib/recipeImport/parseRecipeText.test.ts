@@ -113,6 +113,12 @@ describe('unparsedLines', () => {
     ]);
   });
 
+  it('keeps the lines beyond the line limit', () => {
+    expect(parseRecipeText(`${'Total 5 g\n'.repeat(2000)}7 g salt`).unparsedLines).toEqual([
+      '7 g salt',
+    ]);
+  });
+
   it('keeps the steps beyond the stage limit', () => {
     expect(parseRecipeText(`${'Rest 5 min.\n'.repeat(50)}Bake 9 min.`).unparsedLines).toEqual([
       'Bake 9 min.',

@@ -2,12 +2,14 @@
 import { MAX_STAGE_COUNT, MAX_TEXT_LENGTH } from '../limits';
 import type { Category } from '../recipe';
 import type { ImportedIngredient, ImportedRecipe } from './importedRecipe';
-import type { ParsedRow } from './ingredients/ingredientLine';
+import { inferFlourRole, inferToppings } from './ingredients/inferredRoles';
+import type { ParsedRow } from './ingredients/ingredientRow';
 import { markOutliers } from './ingredients/outliers';
 import { findProseRows } from './ingredients/proseRows';
 import { resolveGroups } from './ingredients/resolveGroups';
 import { buildOutline } from './outline/buildOutline';
 import { classifyLines } from './outline/classifyLines';
+import { ignoreIntroduction, ignoreRedundantRows } from './outline/ignoredLines';
 import { parseSharedText } from './sharedText/parseSharedText';
 import { buildMethodStages } from './stages/methodStages';
 import { assignPrefermentStages } from './stages/prefermentStages';
@@ -15,6 +17,8 @@ import { splitSourceLines } from './text/sourceLines';
 import { createWordPattern, formatName, hasWord } from './text/words';
 
 export const MAX_RECIPE_TEXT_LENGTH = 50_000;
+/** Each line has a fixed cost. Further lines go to `unparsedLines`. */
+const MAX_PARSED_LINE_COUNT = 2000;
 
 const PIZZA_WORDS = createWordPattern('pizzas?|pizze|pizzateig');
 const PASTRY_WORDS = createWordPattern(
@@ -28,7 +32,7 @@ function inferCategory(name: string, rows: readonly ParsedRow[]): Category {
 }
 
 function createIngredient(
-  { sourceText, catalogName, reason, ...row }: ParsedRow,
+  { sourceText, entry, reason, ...row }: ParsedRow,
   index: number,
 ): ImportedIngredient {
   return { ...row, id: `row-${index + 1}`, review: reason && { reason, sourceText } };
@@ -48,20 +52,23 @@ function limitStages(recipe: ImportedRecipe): ImportedRecipe {
 }
 
 function parseFreeText(text: string): ImportedRecipe {
-  const outline = buildOutline(classifyLines(splitSourceLines(text)));
+  const sourceLines = splitSourceLines(text);
+  const lines = classifyLines(sourceLines.slice(0, MAX_PARSED_LINE_COUNT));
+  const outline = buildOutline(ignoreRedundantRows(ignoreIntroduction(lines)));
   const { groups, omittedRows } = resolveGroups([
     ...outline.groups,
     findProseRows(outline.steps, outline.groups),
   ]);
   const { rows, stages } = assignPrefermentStages(groups, buildMethodStages(outline.steps));
   const name = formatName(outline.name ?? '');
+  const omitted = [...omittedRows, ...sourceLines.slice(MAX_PARSED_LINE_COUNT)];
   return limitStages({
     name,
     category: inferCategory(name, rows),
     yieldNote: outline.yieldNote,
-    ingredients: markOutliers(rows).map(createIngredient),
+    ingredients: markOutliers(inferFlourRole(inferToppings(rows))).map(createIngredient),
     stages,
-    unparsedLines: [...outline.unparsedLines, ...omittedRows.map((row) => row.sourceText)],
+    unparsedLines: [...outline.unparsedLines, ...omitted.map(({ sourceText }) => sourceText)],
   });
 }
 

@@ -13,6 +13,8 @@ export interface LineAmounts {
   equivalents: Measurement[];
   /** True when the line has a further weight or volume: "350 g water, plus 25 g for the salt". */
   hasOtherAmount: boolean;
+  /** That further amount, when it follows "plus". */
+  addition?: Measurement;
   textBefore: string;
   textAfter: string;
 }
@@ -26,6 +28,8 @@ const MULTIPLICATION = /^ ?[x×] $/i;
 /** An amount after the name restates the first one when it ends its phrase: "2 cups flour (250 g)". */
 const PHRASE_END = /^\.? ?(?:$|[)|/,;]|total)/i;
 const ANOTHER_AMOUNT_PREFIX = /\b(?:plus|extra|another|or|oder|ou|o|to)\b/i;
+/** Before the amount of a substitute: "7 g dry yeast or 21 g fresh yeast". */
+const SUBSTITUTE_PREFIX = /\b(?:or|oder|ou|o|oppure) $/i;
 /** A percentage that describes the ingredient: "82% fat". */
 const PROPERTY_AFTER_PERCENT = /^ ?(?:fat|fett|protein|extraction)/i;
 const LEADING_NUMBER = /^[\d¼-¾⅐-⅞][\d./¼-¾⅐-⅞-]*(?: \d\/\d)?(?= )/;
@@ -38,8 +42,7 @@ function isWeightOrVolume({ dimension }: Measurement): boolean {
 }
 
 /** Marks the number in "2 eggs" or "Flour: 500". */
-function markUnitlessNumber(text: string): string {
-  const measurements = findMeasurements(text);
+function markUnitlessNumber(text: string, measurements: readonly Measurement[]): string {
   if (measurements[0]?.startIndex === 0) return text;
   if (LEADING_NUMBER.test(text) && !text.startsWith('00')) {
     return text.replace(LEADING_NUMBER, `$& ${UNITLESS_MARKER}`);
@@ -70,11 +73,11 @@ function combinePair(
   return undefined;
 }
 
-function findAmounts(text: string): Measurement[] {
+function combineAmounts(text: string, measurements: readonly Measurement[]): Measurement[] {
   const amounts: Measurement[] = [];
-  for (const measurement of findMeasurements(text)) {
+  for (const measurement of measurements) {
     const { dimension, endIndex } = measurement;
-    if (dimension === 'time' || dimension === 'length') continue;
+    if (dimension === 'time' || dimension === 'ignored') continue;
     if (dimension === 'percent' && PROPERTY_AFTER_PERCENT.test(text.slice(endIndex))) continue;
     const previous = amounts.at(-1);
     const combined = previous && combinePair(previous, measurement, text);
@@ -82,6 +85,17 @@ function findAmounts(text: string): Measurement[] {
     amounts.push(combined ?? measurement);
   }
   return amounts;
+}
+
+/** The indexes of `amounts` refer to `text`, the normalized form of `line`. */
+function findAmounts(line: string): { text: string; amounts: Measurement[] } {
+  const normalizedText = normalizeNumbers(line);
+  const measurements = findMeasurements(normalizedText);
+  const text = markUnitlessNumber(normalizedText, measurements);
+  return {
+    text,
+    amounts: combineAmounts(text, text === normalizedText ? measurements : findMeasurements(text)),
+  };
 }
 
 function removeAmounts(text: string, startIndex: number, amounts: readonly Measurement[]): string {
@@ -95,8 +109,8 @@ function removeAmounts(text: string, startIndex: number, amounts: readonly Measu
 
 /** Returns undefined when `line` has no amount. */
 export function splitAmounts(line: string): LineAmounts | undefined {
-  const text = markUnitlessNumber(normalizeNumbers(line));
-  const [first, ...following] = findAmounts(text);
+  const { text, amounts } = findAmounts(line);
+  const [first, ...following] = amounts;
   if (!first) return undefined;
 
   const adjacent = [first];
@@ -113,13 +127,18 @@ export function splitAmounts(line: string): LineAmounts | undefined {
   const restated = afterName.filter(
     (amount) =>
       PHRASE_END.test(text.slice(amount.endIndex)) &&
-      !ANOTHER_AMOUNT_PREFIX.test(text.slice(endIndex, amount.startIndex).replace(/.*[(,]/, '')),
+      !ANOTHER_AMOUNT_PREFIX.test(text.slice(endIndex, amount.startIndex).replace(/^.*[(,|]/, '')),
+  );
+  const others = afterName.filter(
+    (amount) =>
+      isWeightOrVolume(amount) &&
+      !restated.includes(amount) &&
+      !SUBSTITUTE_PREFIX.test(text.slice(0, amount.startIndex)),
   );
   return {
     equivalents: [...adjacent, ...restated],
-    hasOtherAmount:
-      UNREAD_CELL.test(textBefore) ||
-      afterName.some((amount) => isWeightOrVolume(amount) && !restated.includes(amount)),
+    hasOtherAmount: UNREAD_CELL.test(textBefore) || others.length > 0,
+    addition: others.find(({ startIndex }) => text.endsWith('plus ', startIndex)),
     textBefore,
     textAfter: removeAmounts(text, endIndex, restated),
   };

@@ -2,32 +2,32 @@
 import { hasOwnHydration } from '../../recipe';
 import { roundGrams } from '../../scaling';
 import { findBuildWord } from '../outline/headings';
-import { markForReview, type ParsedRow } from './ingredientLine';
-import { listRows, type RowGroup, sumGrams } from './rowGroup';
-
-/** Authors round a build's weight, and allow for what stays in the jar. */
-const BUILD_WEIGHT_TOLERANCE = 0.03;
+import { markForReview, type ParsedRow } from './ingredientRow';
+import { isSameWeight, listRows, type RowGroup, sumGrams } from './rowGroup';
 
 function isWholeBuild(row: ParsedRow, build: RowGroup): boolean {
-  return Math.abs(row.grams / sumGrams(build.rows) - 1) <= BUILD_WEIGHT_TOLERANCE;
+  return isSameWeight(row.grams, sumGrams(build.rows));
 }
 
-/** A group such as "The night before" is a preferment when a later starter row weighs the same. */
+function isStarterFeeding({ rows }: RowGroup): boolean {
+  const roles = new Set(rows.map(({ role }) => role));
+  return roles.has('starter') && roles.has('flour') && !roles.has('salt');
+}
+
+/** A group such as "The night before" is a preferment when a later starter row is made from it. */
 function identifyPreferments(groups: readonly RowGroup[]): RowGroup[] {
   return groups.map((group, index) => {
+    if (group.kind === 'preferment' || group.rows.length < 2) return group;
     const reference = listRows(groups.slice(index + 1)).find(
-      (row) => hasOwnHydration(row.role) && isWholeBuild(row, group),
+      (row) => hasOwnHydration(row.role) && (isWholeBuild(row, group) || isStarterFeeding(group)),
     );
-    const isUnnamedBuild = group.kind !== 'preferment' && group.rows.length > 1;
-    return reference && isUnnamedBuild
-      ? { ...group, kind: 'preferment', title: reference.name }
-      : group;
+    return reference ? { ...group, kind: 'preferment', title: reference.name } : group;
   });
 }
 
 function refersToBuild(row: ParsedRow, build: RowGroup): boolean {
   const hasSameName = findBuildWord(row.name) === findBuildWord(build.title);
-  if (build.kind === 'soaker') return hasSameName && !row.catalogName;
+  if (build.kind === 'soaker') return hasSameName && !row.entry;
   if (build.kind !== 'preferment' || !hasOwnHydration(row.role)) return false;
   // A starter beside a yeasted poolish is an ingredient of its own.
   return (

@@ -18,9 +18,9 @@ const EXTRA_AMOUNT =
 const NON_DOUGH_PURPOSES = createWordPattern(
   'dusting|sprinkling|brushing|greasing|oiling|coating|drizzling|glazing|frying|toppings?|filling|garnish|glaze|egg wash|not in the dough',
   'for (?:boiling|rolling|shaping|serving|steam)|to (?:dust|sprinkle|brush|grease|coat|drizzle|serve|finish|top)|on top',
-  'for (?:the )?(?:pan|tin|tray|bowl|top|crust|sauce|banneton|work surface)',
-  'zum (?:bestreichen|bestreuen|bestauben|einfetten|ausrollen|walzen)|fur die (?:form|arbeitsflache)',
-  'dorure|dorer|saupoudrer|fleurer|pour le moule',
+  'for (?:the |your )?(?:[a-z]+ )?(?:pan|tin|tray|sheet|bowl|top|crust|sauce|banneton|basket|surface|counter|bench|peel|bath)s?',
+  'zum (?:bestreichen|bestreuen|bestauben|bemehlen|einfetten|ausrollen|walzen)|fur die (?:form|arbeitsflache)',
+  'dorure|dorer|saupoudrer|fleurer|pour le (?:moule|plan)',
   'spolverare|spolvero|spennellare|ungere|per la (?:teglia|superficie)',
   'espolvorear|pincelar|pintar|engrasar|decorar',
 );
@@ -30,6 +30,7 @@ function trimPunctuation(text: string): string {
     .replace(EMPTY_BRACKETS, '')
     .replace(/ +/g, ' ')
     .replaceAll('( ', '(')
+    .replaceAll(' )', ')')
     .replace(LEADING_PUNCTUATION, '')
     .replace(TRAILING_PUNCTUATION, '')
     .replace(LEADING_PREPOSITION, '')

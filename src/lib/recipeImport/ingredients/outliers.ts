@@ -1,7 +1,7 @@
 // The last check against a misread number: proportions that no dough has.
 import { calculateFormula } from '../../formula';
-import type { IngredientRole } from '../../recipe';
-import { markForReview, type ParsedRow } from './ingredientLine';
+import { hasOwnHydration, type IngredientRole } from '../../recipe';
+import { markForReview, type ParsedRow } from './ingredientRow';
 
 const MAX_SALT_PCT = 4;
 const MIN_HYDRATION_PCT = 42;
@@ -18,7 +18,7 @@ export function markOutliers(rows: readonly ParsedRow[]): ParsedRow[] {
     (effectiveHydrationPct < MIN_HYDRATION_PCT || effectiveHydrationPct > MAX_HYDRATION_PCT);
   const unusualRoles: Partial<Record<IngredientRole, boolean>> = {
     flour: isHydrationUnusual,
-    water: isHydrationUnusual,
+    water: isHydrationUnusual || (totalFlourGrams === 0 && rows.length > 1),
     salt: saltPct > MAX_SALT_PCT,
   };
 
@@ -33,5 +33,13 @@ export function markOutliers(rows: readonly ParsedRow[]): ParsedRow[] {
     );
   }
 
-  return rows.map((row) => (isOutlier(row) ? markForReview(row, 'outlier') : row));
+  // The first of a table's columns may be the total, which includes the preferment.
+  const hasFlourColumns = rows.some(
+    (row) =>
+      row.role === 'flour' && row.reason === 'multipleAmounts' && row.sourceText.includes('|'),
+  );
+  return rows.map((row) => {
+    if (hasFlourColumns && hasOwnHydration(row.role)) return markForReview(row, 'possibleRepeat');
+    return isOutlier(row) ? markForReview(row, 'outlier') : row;
+  });
 }

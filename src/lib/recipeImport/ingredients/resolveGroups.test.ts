@@ -21,6 +21,8 @@ describe('a built levain', () => {
     ['without a weight', `${LEVAIN}\nFinal dough\nAll of the levain\n${DOUGH_ROWS}`],
     ['by its bare name', `${LEVAIN}\nDough\nLevain\n${DOUGH_ROWS}`],
     ['before it is listed', `Dough:\n220 g levain\n${DOUGH_ROWS}\n${LEVAIN}`],
+    ['under a later "Ingredients" heading', `${LEVAIN}\nIngredients\n220 g levain\n${DOUGH_ROWS}`],
+    ['in a row of the method', `${LEVAIN}\nDough\n${DOUGH_ROWS}\nMethod\n220 g levain`],
     ['after a blank line', `${LEVAIN}\n\n220 g levain\n${DOUGH_ROWS}`],
     ['after a step', `${LEVAIN}\nLeave overnight.\n220 g levain\n${DOUGH_ROWS}`],
     [
@@ -36,6 +38,11 @@ describe('a built levain', () => {
     expect(seed).toMatchObject({ grams: 10, review: { reason: 'scaledBuild' } });
   });
 
+  it('is recognised without a heading when the dough takes part of it', () => {
+    const text = `${LEVAIN.replace('Levain', 'Loaf')}\nSaturday:\n110 g starter\n${DOUGH_ROWS}`;
+    expect(getTotalGrams(text)).toBe(DOUGH_GRAMS + 110);
+  });
+
   it('leaves a larger starter row in the dough, marked', () => {
     expect(getLastRow(`${LEVAIN}\nDough\n${DOUGH_ROWS}\n400 g starter`).review.reason).toBe(
       'possibleRepeat',
@@ -46,6 +53,36 @@ describe('a built levain', () => {
 it('keeps a starter beside a yeasted poolish', () => {
   const text = `Poolish\n100 g flour\n100 g water\nDough\n${DOUGH_ROWS}\n50 g starter`;
   expect(getTotalGrams(text)).toBe(DOUGH_GRAMS + 250);
+});
+
+it('counts each build of a two-stage levain once', () => {
+  const firstBuild = 'Levain build 1\n10 g starter\n20 g flour\n20 g water';
+  const secondBuild = 'Levain build 2\n50 g levain\n85 g flour\n85 g water';
+  const text = `Loaf\n${firstBuild}\n${secondBuild}\nDough\n220 g levain\n${DOUGH_ROWS}`;
+  expect(getTotalGrams(text)).toBe(DOUGH_GRAMS + LEVAIN_GRAMS);
+});
+
+it('keeps the only flour in the dough under a heading that names a topping', () => {
+  expect(getTotalGrams(`Supper\nFlatbread with sauce\n${DOUGH_ROWS}`)).toBe(DOUGH_GRAMS);
+});
+
+it.each([
+  ['Add the salt and another 25 g water.', 25],
+  ['Mix in 625 g water. Add another 25 g water.', 0],
+])('adds for the step %j %d g to the listed water', (step, addedGrams) => {
+  expect(getTotalGrams(`${DOUGH_ROWS}\nMethod\n${step}`)).toBe(DOUGH_GRAMS + addedGrams);
+});
+
+it.each(['1½ cups/345 grams water', '1 1/2 cups (345 g) of water', '2 cups water (345 g)'])(
+  'reads the weight of %j in a step',
+  (phrase) => {
+    expect(getLastRow(`430 g flour\nMethod\nAdd ${phrase} and stir.`).grams).toBe(345);
+  },
+);
+
+it('does not mark a dough that is listed over two days', () => {
+  const text = 'Loaf\nDay 1\n200 g flour\n200 g water\nDay 2\n400 g flour\n220 g water\n12 g salt';
+  expect(parseRecipeText(text).ingredients.filter((row) => row.review)).toEqual([]);
 });
 
 it('counts a soaker once', () => {
@@ -79,6 +116,25 @@ it.each([
   ],
   ['an unknown amount in the introduction', `Capacity: 2 litres\nIngredients\n${DOUGH_ROWS}`],
   ['nutrition facts', `${DOUGH_ROWS}\nNutrition: per slice\nSugar 1 g\nSalt 0.8 g`],
+  ['nutrition facts without a heading', `${DOUGH_ROWS}\nPer slice\nSugars 1 g\nSalt 0.8 g`],
+  ['nutrition facts above the list', `Sugars\n1.5g\nSalt\n0.6g\nIngredients\n${DOUGH_ROWS}`],
+  [
+    'rows in the introduction',
+    `Salt: 20 g is right\nWater: 650 g\nIngredients\n1x\n2x\n${DOUGH_ROWS}`,
+  ],
+  ['amounts in comments', `${DOUGH_ROWS}\nMethod\nBake.\n12 Comments\nMine:\n950 g flour`],
+  [
+    'an overall formula without a heading',
+    `${DOUGH_ROWS}\nPoolish\n300 g flour\n300 g water\nFinal dough\n600 g flour\n350 g water\n20 g salt`,
+  ],
+  ['a percentage above an overall formula', `Whole wheat 10%\nTotal formula\n${DOUGH_ROWS}`],
+  [
+    'the sum of indented rows',
+    '900 g flour\n  800 g bread flour\n  100 g rye\n650 g water\n20 g salt',
+  ],
+  ['an alternative on its own line', `${DOUGH_ROWS}\nor 25 g kosher salt`],
+  ['an alternative below "or"', `${DOUGH_ROWS}\nOR\n25 g kosher salt`],
+  ['a lye bath', `${DOUGH_ROWS}\nLye solution\n1000 g water\n40 g lye`],
   ['a topping', `${DOUGH_ROWS}\nFor the topping\n100 g chorizo\n100 g cheese\n1 tsp salt`],
 ])('does not count %s', (_, text) => {
   expect(getTotalGrams(text)).toBe(DOUGH_GRAMS);
@@ -99,6 +155,12 @@ it.each([
     'a row under an unknown heading',
     `${DOUGH_ROWS}\nGarlic swirl:\n50 g butter`,
     'doughMembership',
+  ],
+  ['water without flour', '10 g salt\n350 g water', 'outlier'],
+  [
+    'a preferment in a table of several columns',
+    'Flour | 1000 g | 700 g\nWater | 680 g | 380 g\nPoolish | | 600 g',
+    'possibleRepeat',
   ],
   ['salt above 4%', '500 g flour\n350 g water\n100 g salt', 'outlier'],
   ['water above 115%', '500 g flour\n3500 g water', 'outlier'],

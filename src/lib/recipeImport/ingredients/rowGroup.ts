@@ -2,7 +2,7 @@
 import { MAX_INGREDIENT_COUNT } from '../../limits';
 import { sumBy } from '../../math';
 import type { GroupKind } from '../outline/headings';
-import type { ParsedRow } from './ingredientLine';
+import type { ParsedRow } from './ingredientRow';
 
 export interface RowGroup {
   kind: GroupKind;
@@ -12,6 +12,9 @@ export interface RowGroup {
   rows: ParsedRow[];
 }
 
+/** Authors round a sum, and allow for what stays in the jar. */
+const WEIGHT_TOLERANCE = 0.03;
+
 export function listRows(groups: readonly RowGroup[]): ParsedRow[] {
   return groups.flatMap(({ rows }) => rows);
 }
@@ -20,15 +23,20 @@ export function sumGrams(rows: readonly ParsedRow[]): number {
   return sumBy(rows, (row) => row.grams);
 }
 
+export function isSameWeight(grams: number, referenceGrams: number): boolean {
+  return Math.abs(grams / referenceGrams - 1) <= WEIGHT_TOLERANCE;
+}
+
 export function isSameIngredient(first: ParsedRow, second: ParsedRow): boolean {
-  return (
-    first.role === second.role &&
-    (first.role !== 'other' || first.catalogName === second.catalogName)
-  );
+  return first.role === second.role && (first.role !== 'other' || first.entry === second.entry);
 }
 
 export function isDoughFlour(row: ParsedRow): boolean {
   return row.role === 'flour' && !row.isExcludedFromDough;
+}
+
+export function hasFlourAndSalt(rows: readonly ParsedRow[]): boolean {
+  return rows.some(isDoughFlour) && rows.some(({ role }) => role === 'salt');
 }
 
 export function isFinalDough({ kind, rows }: RowGroup): boolean {
@@ -38,5 +46,5 @@ export function isFinalDough({ kind, rows }: RowGroup): boolean {
 /** Looks at no more rows than a recipe can have, because it is called once for each line. */
 export function isCompleteDough(group: RowGroup): boolean {
   const rows = group.rows.slice(0, MAX_INGREDIENT_COUNT);
-  return isFinalDough({ ...group, rows }) && rows.some(({ role }) => role === 'salt');
+  return isFinalDough({ ...group, rows }) && hasFlourAndSalt(rows);
 }

@@ -80,7 +80,7 @@ function contradictsWeight(other: Weight & Measurement, statedGrams: number): bo
 
 /** Returns undefined when no amount can be converted, as in "2 onions". */
 export function calculateWeight(
-  { equivalents, hasOtherAmount }: LineAmounts,
+  { equivalents, hasOtherAmount, addition }: LineAmounts,
   entry: CatalogEntry | undefined,
 ): Weight | undefined {
   const [best, ...others] = equivalents
@@ -93,6 +93,11 @@ export function calculateWeight(
   if (!best) return undefined;
   if (best.reason || best.min !== best.max)
     return { grams: best.grams, reason: best.reason ?? 'range' };
+
+  // Further water goes into the dough, whereas further flour is for dusting.
+  if (addition && isMetric(addition) && entry?.role === 'water') {
+    return { grams: best.grams + addition.min, reason: 'multipleAmounts' };
+  }
 
   const hasConflict = others.some((other) => contradictsWeight(other, best.grams));
   // In "2 sachets (7 g)" the weight may be that of one sachet or of both.

@@ -1,5 +1,5 @@
 // Sorts classified lines into ingredient groups, method steps and the rest.
-import type { ParsedRow } from '../ingredients/ingredientLine';
+import type { ParsedRow } from '../ingredients/ingredientRow';
 import { isCompleteDough, type RowGroup } from '../ingredients/rowGroup';
 import type { ClassifiedLine } from './classifyLines';
 import { findBuildWord, type GroupKind, type Heading } from './headings';

@@ -1,7 +1,7 @@
 // Decides what each line is, as far as the line itself and its position show.
 import { MAX_NAME_LENGTH } from '../../limits';
-import { type ParsedRow, parseIngredientLine } from '../ingredients/ingredientLine';
-import { joinLoneAmounts } from '../ingredients/loneAmounts';
+import { parseIngredientLine } from '../ingredients/ingredientLine';
+import type { ParsedRow } from '../ingredients/ingredientRow';
 import { findActivity, hasInstructionVerb } from '../stages/activities';
 import type { SourceLine } from '../text/sourceLines';
 import {
@@ -11,14 +11,16 @@ import {
   removeParentheses,
   startsWithWord,
 } from '../text/words';
-import { type Heading, readHeading } from './headings';
+import { type Heading, parseHeading } from './headings';
+import { joinStandaloneAmounts } from './standaloneAmounts';
 
+/** A `total` line is dropped, and an `ignored` line is kept in `unparsedLines`. */
 export type ClassifiedLine = SourceLine &
   (
     | { type: 'name' | 'yield'; value: string }
     | { type: 'heading'; heading: Heading }
     | { type: 'rows'; rows: ParsedRow[] }
-    | { type: 'total' | 'metadata' | 'text' }
+    | { type: 'total' | 'ignored' | 'text' }
   );
 
 const NAME_FIELD = /^(?:title|name|recipe): ?["']?(.+?)["']?$/i;
@@ -27,6 +29,7 @@ const YIELD_FIELD = /^(?:makes|yields?|ergibt)\b:? (.{1,80}?)\.?$/i;
 const METADATA_LABELS = createWordPattern(
   '(?:prep|preparation|cook|cooking|bake|baking|rest|resting|rise|rising|total|active) time|(?:prep|cook) \\d+',
   'serves|servings?|source|https?|calories|carbohydrates|carbs|protein|(?:total |saturated )?fat \\d+g?|fib(?:er|re)|sodium',
+  'cook mode|prevent your screen|(?:skip|jump) to|(?:print|pin|save) recipe',
 );
 /** Names a sum or a portion rather than an ingredient. */
 const TOTAL_WORDS = createWordPattern(
@@ -44,10 +47,11 @@ const PORTION_WORDS = createWordPattern(
 const LABELLED_LIST = /^([^:\d]{1,40}:) (.+)$/;
 
 function splitLabelledList(line: SourceLine): SourceLine[] {
-  const [, label = '', list = ''] = LABELLED_LIST.exec(line.text) ?? [];
+  const [, label, list] = LABELLED_LIST.exec(line.text) ?? [];
+  if (!label || !list) return [line];
   const labelLine = { ...line, text: label, sourceText: label };
   const rows = parseIngredientLine(list);
-  const isList = rows.length > 1 && rows.every((row) => row.catalogName);
+  const isList = rows.length > 1 && rows.every((row) => row.entry);
   return isList
     ? [labelLine, { ...line, text: list, sourceText: list, isAfterBlankLine: false }]
     : [line];
@@ -55,10 +59,10 @@ function splitLabelledList(line: SourceLine): SourceLine[] {
 
 function classifyRows(line: SourceLine, rows: ParsedRow[]): ClassifiedLine {
   const text = removeParentheses(line.text);
-  const isKnownIngredient = rows.some((row) => row.catalogName);
+  const isKnownIngredient = rows.some((row) => row.entry);
   // "Total flour" repeats other rows, but is kept as text in case there are none.
   if (hasWord(text.replace(/\d.*/, ''), TOTAL_WORDS))
-    return { ...line, type: isKnownIngredient ? 'metadata' : 'total' };
+    return { ...line, type: isKnownIngredient ? 'ignored' : 'total' };
   if (!isKnownIngredient && hasWord(text, TOTAL_WORDS)) return { ...line, type: 'total' };
   if (!isKnownIngredient && rows.some((row) => hasWord(row.name, PORTION_WORDS)))
     return { ...line, type: 'text' };
@@ -71,9 +75,9 @@ function classifyLine(line: SourceLine): ClassifiedLine {
   const yieldNote = YIELD_FIELD.exec(line.text)?.[1];
   if (yieldNote) return { ...line, type: 'yield', value: yieldNote };
 
-  const heading = readHeading(line);
+  const heading = parseHeading(line);
   if (heading?.isExplicit) return { ...line, type: 'heading', heading };
-  if (startsWithWord(line.text, METADATA_LABELS)) return { ...line, type: 'metadata' };
+  if (startsWithWord(line.text, METADATA_LABELS)) return { ...line, type: 'ignored' };
   const rows = parseIngredientLine(line.text);
   if (rows.length > 0) return classifyRows(line, rows);
   return heading ? { ...line, type: 'heading', heading } : { ...line, type: 'text' };
@@ -109,7 +113,7 @@ function findNameLine(lines: readonly ClassifiedLine[]): ClassifiedLine | undefi
 }
 
 export function classifyLines(sourceLines: readonly SourceLine[]): ClassifiedLine[] {
-  const lines = joinLoneAmounts(sourceLines).flatMap(splitLabelledList).map(classifyLine);
+  const lines = joinStandaloneAmounts(sourceLines).flatMap(splitLabelledList).map(classifyLine);
   const nameLine = findNameLine(lines);
   return lines.map((line) =>
     line === nameLine ? { ...line, type: 'name', value: line.text.replace(/:$/, '') } : line,

@@ -25,12 +25,24 @@ export interface Heading {
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_HEADING_WORD_COUNT = 6;
-const FOR_PREFIX = /^(?:for|für|pour|per|para) (?:(?:the|den|die|das|le|la|les|il|lo|el) |l['’])?/i;
+const FOR_PREFIX =
+  /^(?:for|to (?:make|feed|build)|für|pour|per|para) (?:(?:the|your|den|die|das|le|la|les|il|lo|el) |l['’])?/i;
 /** Marks an unweighed ingredient, such as "Sesame seeds, for topping". */
 const REMARK_OR_NUMBER = /[,\d]| (?:for|to|zum|für|pour|per|para) /i;
 
 /** These start a heading whatever follows: "Zutaten für 2 Brote". */
 const SECTION_START_WORDS = createWordPattern('notes|tips|ingredient[ei]?s?|zutaten');
+
+/** These start a part of a web page whose amounts are not the recipe's: "212 comments". */
+const PAGE_FOOTER_WORDS = createWordPattern(
+  'nutrition\\w*|(?:amount )?per (?:serving|slice)|\\d+ (?:comments|reviews|responses)|leave a (?:reply|comment|review)',
+  'nahrwerte',
+  'valeurs nutritionnelles',
+  'valori nutrizionali',
+  'informacion nutricional',
+);
+/** "Levain build 1" or "Day 2". */
+const NUMBERED_PART = /^\D*\b(?:build|stage|part|day|stufe|tag|jour|giorno|día) \d$/i;
 
 const PREFERMENT_WORDS = createWordPattern(
   'levain|leaven|starter|poolish|biga|sponge|pre ?ferment|pate fermentee|old dough|rye sour',
@@ -49,8 +61,8 @@ const HEADING_WORDS: [Heading['kind'], RegExp][] = [
   [
     'notes',
     createWordPattern(
-      'notes?|tips?|variations?|nutrition\\w*|schedule|timeline|equipment|tools|storage|credits?|sources?|comments|substitutions',
-      'tipps?|notizen|hinweise?|nahrwerte|varianten?',
+      'notes?|tips?|variations?|nutrition|schedule|timeline|equipment|tools|storage|credits?|sources?|comments|substitutions',
+      'tipps?|notizen|hinweise?|varianten?',
       'astuces?|conseils?|variantes',
       'consigli',
       'notas|consejos',
@@ -67,7 +79,7 @@ const HEADING_WORDS: [Heading['kind'], RegExp][] = [
   [
     'excluded',
     createWordPattern(
-      'toppings?|fillings?|glaze|icing|frosting|sauce|garnish|egg ?wash|finish(?:ing)?|coating|dusting|streusel|brine|bath|boiling|butter block|lamination|to serve|top',
+      'toppings?|fillings?|glaze|icing|frosting|sauce|garnish|egg ?wash|finish(?:ing)?|coating|dusting|streusel|crumble|cinnamon sugar|syrup|cross(?:es| paste)|tiger paste|brine|bath|lye|boil(?:ing)?|poaching|butter block|lamination|to serve|top',
       'belag|fullung|glasur|streusel|lauge|bestreichen|bestreuen',
       'garniture|dorure|glacage|finition|tourage|badigeonner',
       'ripieno|farcitura|farcire|condimento|condire|finitura|glassa|salamoia|spennella\\w+',
@@ -112,6 +124,14 @@ export function findBuildWord(text: string): string | undefined {
   return findWord(text, SOAKER_WORDS) ?? findWord(text, PREFERMENT_WORDS);
 }
 
+export function isBuildKind(kind: Heading['kind']): boolean {
+  return kind === 'preferment' || kind === 'soaker';
+}
+
+export function startsSection(text: string): boolean {
+  return startsWithWord(text, SECTION_START_WORDS);
+}
+
 export function describesPrefermentBuild(text: string): boolean {
   return hasWord(text, PREFERMENT_WORDS) && !hasWord(text, FINAL_DOUGH_WORDS);
 }
@@ -120,7 +140,7 @@ function isExplicitHeading(
   { text, isMarkedAsHeading, isListItem }: SourceLine,
   title: string,
 ): boolean {
-  if (isMarkedAsHeading || /^nutrition\b/i.test(text)) return true;
+  if (isMarkedAsHeading || (!isListItem && NUMBERED_PART.test(title))) return true;
   const isInCapitals = title === title.toUpperCase() && /^\p{Lu}\D{3,}$/u.test(text) && !isListItem;
   return (
     countWords(title) <= MAX_HEADING_WORD_COUNT &&
@@ -132,7 +152,7 @@ function isExplicitHeading(
 function canBeImplicitHeading({ isListItem }: SourceLine, title: string): boolean {
   if (isListItem || countWords(title) > MAX_HEADING_WORD_COUNT || /[.!?:]/.test(title))
     return false;
-  return startsWithWord(title, SECTION_START_WORDS) || !REMARK_OR_NUMBER.test(title);
+  return startsSection(title) || !REMARK_OR_NUMBER.test(title);
 }
 
 /** "Bread flour" is an ingredient, and "Alle Zutaten verkneten" is a step. */
@@ -143,8 +163,11 @@ function isMistakenHeading(kind: Heading['kind'], title: string): boolean {
 }
 
 /** Returns the heading that `line` may be. The caller decides on one that is not explicit. */
-export function readHeading(line: SourceLine): Heading | undefined {
+export function parseHeading(line: SourceLine): Heading | undefined {
   if (line.text.length > MAX_HEADING_LENGTH) return undefined;
+  if (startsWithWord(line.text, PAGE_FOOTER_WORDS)) {
+    return { kind: 'notes', title: line.text, isExplicit: true, isKeywordOnly: true };
+  }
   const title = line.text.replace(FOR_PREFIX, '').replace(/ ?:$/, '');
   const shortTitle = removeParentheses(title);
   const isExplicit = isExplicitHeading(line, shortTitle);

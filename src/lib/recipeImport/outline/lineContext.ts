@@ -1,10 +1,10 @@
 // What a line means, given the lines around it and the section that it is in.
-import type { ParsedRow } from '../ingredients/ingredientLine';
+import type { ParsedRow } from '../ingredients/ingredientRow';
 import { isCompleteDough } from '../ingredients/rowGroup';
 import { findActivity } from '../stages/activities';
 import { countWords, removeParentheses } from '../text/words';
 import { isInstruction } from './classifyLines';
-import { findBuildWord, type Heading } from './headings';
+import { findBuildWord, type Heading, isBuildKind } from './headings';
 import type { Cursor, ReaderState } from './readerState';
 
 const MAX_REFERENCE_WORD_COUNT = 7;
@@ -17,8 +17,8 @@ export function isAfterStep({ lastStepLine }: ReaderState, { previous }: Cursor)
   return previous !== undefined && previous === lastStepLine;
 }
 
-/** A blank line is no gap in text that has one after every line. */
-function isAfterGap({ line, previous }: Cursor): boolean {
+/** False throughout text that has a blank line after every line. */
+function isParagraphStart({ line, previous }: Cursor): boolean {
   return line.isAfterBlankLine && !previous?.isAfterBlankLine;
 }
 
@@ -47,15 +47,13 @@ export function isBuildReference(state: ReaderState, { line }: Cursor): boolean 
 export function isEndOfBuild(state: ReaderState, cursor: Cursor): boolean {
   const { kind, rows } = state.group;
   return (
-    (kind === 'preferment' || kind === 'soaker') &&
-    rows.length > 1 &&
-    (isAfterGap(cursor) || isAfterStep(state, cursor))
+    isBuildKind(kind) && rows.length > 1 && (isParagraphStart(cursor) || isAfterStep(state, cursor))
   );
 }
 
 export function isStep(state: ReaderState, cursor: Cursor): boolean {
   const { line, previous, next } = cursor;
-  if (state.isInNotes || state.section === 'introduction' || line.type === 'metadata') return false;
+  if (state.isInNotes || state.section === 'introduction' || line.type === 'ignored') return false;
   if (state.section === 'method' || isInstruction(line) || isAfterStep(state, cursor)) return true;
   const isInList = next?.type === 'rows' || (previous?.type === 'rows' && !line.isAfterBlankLine);
   return !isInList && (state.steps.length > 0 || findActivity(line.text) !== undefined);
@@ -77,7 +75,7 @@ export function isHeadingInContext(
   return kind === 'dough' || (next.type === 'rows' && !isBuildReference(state, cursor));
 }
 
-/** Above the list, an amount in a sentence or on a lone unknown line describes the recipe. */
+/** Above the list, an amount in a sentence or in a single unknown row describes the recipe. */
 function isIntroductoryRemark(
   state: ReaderState,
   { line, next }: Cursor,
@@ -87,8 +85,7 @@ function isIntroductoryRemark(
   const isSentence =
     !line.isListItem && line.text.length >= MIN_PROSE_LINE_LENGTH && /[.!]$/.test(line.text);
   return (
-    isSentence ||
-    (next !== undefined && next.type !== 'rows' && rows.some((row) => !row.catalogName))
+    isSentence || (next !== undefined && next.type !== 'rows' && rows.some((row) => !row.entry))
   );
 }
 
@@ -96,7 +93,7 @@ function isIntroductoryRemark(
 function isParagraphAfterList({ group }: ReaderState, cursor: Cursor): boolean {
   const { isListItem, text } = cursor.line;
   return (
-    isAfterGap(cursor) &&
+    isParagraphStart(cursor) &&
     !isListItem &&
     text.length >= MIN_PROSE_LINE_LENGTH &&
     isCompleteDough(group)

@@ -58,10 +58,10 @@ const ACTIVITY_WORDS: [Activity, RegExp][] = [
     'bulk',
     createWordPattern(
       'bulk|rise|rising|ferment\\w*|doubled?|folds|folding|(?:stretch and|stretch|coil) fold|fold every',
-      'gehen|stockgare|dehnen',
-      'lever|pousser?|pointage',
-      'lievita\\w+',
-      'levar|leudar',
+      'gehen|stockgare|dehnen|falten',
+      'lever|pousser?|point(?:age|er)|rabats?',
+      'lievita\\w+|pieghe',
+      'levar|leudar|pliegues',
     ),
   ],
   [
@@ -111,7 +111,7 @@ const ACTIVITY_WORDS: [Activity, RegExp][] = [
 
 /** Phrases that mention an activity without asking for it. */
 const INCIDENTAL_PHRASES =
-  /\b(?:(?:ready to|before you|before) \w+|(?:from|out of|aus) (?:the |dem )?\w+|cool (?:water|place|room)|(?:the )?rest of|proof the yeast)\b/g;
+  /\b(?:(?:ready to|before you|before) \w+|(?:from|out of|aus) (?:the |dem )?\w+|cool (?:water|place|room)|(?:the )?rest of|proof the yeast|or (?:\w+ ){0,4}(?:fridge|refrigerat\w+))\b/g;
 
 const INSTRUCTION_VERBS = createWordPattern(
   '^(?:mix|bake|knead|fold|shape|roll|cut|heat|top|brush|sprinkle|let|leave|rest|preheat)',
@@ -129,5 +129,5 @@ export function findActivity(text: string): Activity | undefined {
 
 export function hasInstructionVerb(text: string): boolean {
   // The verb can follow a label: "Autolyse: mix 500 g flour".
-  return text.split(/[:,] /).some((clause) => INSTRUCTION_VERBS.test(normalizeWords(clause)));
+  return text.split(/[:,–-] /).some((clause) => INSTRUCTION_VERBS.test(normalizeWords(clause)));
 }

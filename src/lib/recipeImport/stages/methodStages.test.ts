@@ -13,6 +13,8 @@ it.each([
   ['Rest for half an hour.', 30],
   ['Give it a 30-minute rest.', 30],
   ['Bake for twenty minutes.', 20],
+  ['Proof for forty-five minutes.', 45],
+  ['Store somewhere warm for 5 hours.', 300],
   ['Chill for 8 hours or up to 3 days.', 480],
   ['After 2 hours, shape the dough.', 0],
   ['Store for 3 days.', 0],
@@ -30,13 +32,24 @@ it.each([
   ['Chill for 5 days.', 4320, 'assumedDuration'],
   ['Fold every 30 minutes, 3 times.', 120, 'assumedDuration'],
   ['Fold every 30 minutes.', 60, 'assumedDuration'],
+  ['Bulk 4 hours with 4 sets of folds.', 240, 'assumedInterval'],
 ])('estimates %j as %d min for the reason %s', (method, durationMin, reason) => {
   expect(parseMethod(method)).toMatchObject([{ durationMin, review: { reason } }]);
 });
 
 it.each([
   ['Bulk 4 hours. Do four sets of folds, 30 minutes apart.', 30, 4],
-  ['Bulk 5 hours, folding every 30 min for the first 2 hours.', 30, 4],
+  ['4 hours, folding every 30 minutes for the first 2 hours', 30, 4],
+  ['Bulk 6 hours, folding every 30 minutes for 2 hours.', 30, 4],
+  ['Bulk 5 hours. Fold every half hour during the first hour.', 30, 2],
+  ['4 sets of folds', 30, 4],
+  ['Bulk 5 hours. Do 3 coil folds in the first 2 hours.', 40, 3],
+  ['Do 4 sets of folds. Wait 20 minutes between sets.', 20, 4],
+  ['Stretch and fold, then rest 45 minutes. Repeat 3 more times.', 45, 4],
+  ['Bulk 4 hours. Every 30 minutes, fold the dough 4 times. Do 3 sets.', 30, 3],
+  ['Let rise 4 hours. Fold at 30, 60 and 90 minutes.', 30, 3],
+  ['Let rise 4 hours. Fold after 30 and 90 minutes.', undefined, undefined],
+  ['Laissez pointer 4 h avec 3 rabats toutes les 30 minutes.', 30, 3],
   ['Bulk 4 h, fold every 45 min x3.', 45, 3],
   ['Let rise 3 hours, folding every hour.', 60, undefined],
   ['Let rise 30 minutes, folding every hour.', undefined, undefined],
@@ -65,6 +78,16 @@ it('infers each kind, and treats the rise after shaping as the proof', () => {
 it('splits a step at each timed action', () => {
   const stages = parseMethod('Knead 10 min. Bake 20 min with the lid on, then 25 min without.');
   expect(stages.map((stage) => stage.durationMin)).toEqual([10, 20, 25]);
+});
+
+it('ignores an alternative when it infers the kind', () => {
+  expect(parseMethod('Let rise 1 hour, or leave in the fridge.')).toMatchObject([{ kind: 'bulk' }]);
+});
+
+it('ignores a copy of the method above the ingredients', () => {
+  const method = 'Method\nBake 40 minutes.';
+  const { stages } = parseRecipeText(`${method}\nIngredients\n500 g flour\n10 g salt\n${method}`);
+  expect(stages).toHaveLength(1);
 });
 
 it('merges untimed steps with the wait that follows them', () => {

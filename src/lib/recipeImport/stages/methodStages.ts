@@ -5,7 +5,8 @@ import { MAX_MEASURED_LENGTH } from '../text/measurements';
 import { formatName } from '../text/words';
 import { type Activity, findActivity, STAGE_KIND_BY_ACTIVITY } from './activities';
 import { MIN_PREFERMENT_DURATION_MIN } from './prefermentStages';
-import { calculateTiming, findTimeMentions, hasDuration, type TimeMention } from './timing';
+import { findTimeMentions, hasDuration, type TimeMention } from './timeMentions';
+import { calculateTiming } from './timing';
 
 /** A paragraph or list item of the method. */
 export interface Step {
@@ -14,7 +15,7 @@ export interface Step {
   text: string;
 }
 
-interface Passage {
+interface Segment {
   title?: string;
   text: string;
   activity?: Activity;
@@ -22,9 +23,9 @@ interface Passage {
   mentions: TimeMention[];
 }
 
-/** After the punctuation that ends a sentence, and before the "then" that starts a further action. */
+/** After the punctuation that ends a sentence, and before a word such as "then" that starts a further action. */
 const SENTENCE_BOUNDARY =
-  /(?<=[.!?]) (?=\p{Lu})|(?<=[,;]) (?=(?:and )?(?:then|dann|puis|poi|luego) )/u;
+  /(?<=[.!?]) (?=\p{Lu})|(?<=[,;]) (?=(?:and )?(?:then|remove|uncover|reduce|dann|puis|poi|luego) )/u;
 const MEASURABLE_CHUNK = new RegExp(
   `[^]{1,${MAX_MEASURED_LENGTH}}(?: |$)|[^]{1,${MAX_MEASURED_LENGTH}}`,
   'gu',
@@ -39,63 +40,63 @@ function splitSentences(text: string): string[] {
     .map(([chunk]) => chunk.trim());
 }
 
-function readSentence(text: string): Passage {
+function parseSentence(text: string): Segment {
   const mentions = findTimeMentions(text);
   return { text, mentions, activity: findActivity(text), isTimed: hasDuration(mentions) };
 }
 
-/** The timed passage names the activity, except that a rest does not rename what it follows. */
-function appendPassage(target: Passage, passage: Passage, separator: string): void {
-  const isDecisive = passage.isTimed && !target.isTimed && passage.activity !== 'rest';
+/** The timed segment names the activity, except that a rest does not rename what it follows. */
+function appendSegment(target: Segment, segment: Segment, separator: string): void {
+  const isDecisive = segment.isTimed && !target.isTimed && segment.activity !== 'rest';
   target.activity = isDecisive
-    ? (passage.activity ?? target.activity)
-    : (target.activity ?? passage.activity);
-  target.text += separator + passage.text;
-  target.isTimed ||= passage.isTimed;
-  target.mentions.push(...passage.mentions);
+    ? (segment.activity ?? target.activity)
+    : (target.activity ?? segment.activity);
+  target.text += separator + segment.text;
+  target.isTimed ||= segment.isTimed;
+  target.mentions.push(...segment.mentions);
 }
 
-function mergePassages(
-  passages: readonly Passage[],
+function mergeSegments(
+  segments: readonly Segment[],
   separator: string,
-  shouldMerge: (previous: Passage, next: Passage) => boolean,
-): Passage[] {
-  const merged: Passage[] = [];
-  for (const passage of passages) {
+  shouldMerge: (previous: Segment, next: Segment) => boolean,
+): Segment[] {
+  const merged: Segment[] = [];
+  for (const segment of segments) {
     const previous = merged.at(-1);
-    if (previous && shouldMerge(previous, passage)) appendPassage(previous, passage, separator);
-    else merged.push(passage);
+    if (previous && shouldMerge(previous, segment)) appendSegment(previous, segment, separator);
+    else merged.push(segment);
   }
   return merged;
 }
 
 /** A step is split where a second timed action starts. */
-function splitStep({ heading, text }: Step): Passage[] {
+function splitStep({ heading, text }: Step): Segment[] {
   const title = heading ?? STEP_LABEL.exec(text)?.[1];
-  const passages = mergePassages(
-    splitSentences(heading ? text : text.replace(STEP_LABEL, '')).map(readSentence),
+  const segments = mergeSegments(
+    splitSentences(heading ? text : text.replace(STEP_LABEL, '')).map(parseSentence),
     ' ',
     (previous, next) =>
       !previous.isTimed || !next.isTimed || !(next.activity || /^\p{Ll}/u.test(next.text)),
   );
-  return passages.map((passage, index) =>
+  return segments.map((segment, index) =>
     index === 0
-      ? { ...passage, title, activity: findActivity(title ?? '') ?? passage.activity }
-      : { ...passage, activity: passage.activity ?? passages[index - 1]?.activity },
+      ? { ...segment, title, activity: findActivity(title ?? '') ?? segment.activity }
+      : { ...segment, activity: segment.activity ?? segments[index - 1]?.activity },
   );
 }
 
-function isLongWait({ isTimed, mentions }: Passage): boolean {
-  return isTimed && calculateTiming(mentions).durationMin >= MIN_PREFERMENT_DURATION_MIN;
+function isLongWait({ mentions }: Segment): boolean {
+  return hasDuration(mentions.filter(({ minutes }) => minutes >= MIN_PREFERMENT_DURATION_MIN));
 }
 
-function isSameStage(previous: Passage, next: Passage): boolean {
+function isSameStage(previous: Segment, next: Segment): boolean {
   if (next.title !== undefined) return false;
-  const isRipening =
+  const isPrefermentWait =
     isLongWait(next) &&
     !isLongWait(previous) &&
     describesPrefermentBuild(previous.title ?? previous.text);
-  if (isRipening) return true;
+  if (isPrefermentWait) return true;
   if (previous.isTimed && next.isTimed) return false;
   const isWaitAfterAction = !previous.isTimed && next.activity === 'rest';
   return (
@@ -104,11 +105,11 @@ function isSameStage(previous: Passage, next: Passage): boolean {
 }
 
 /** Recipes call both rises a rise; the one after the bulk rise and shaping is the proof. */
-function findProofStartIndex(passages: readonly Passage[]): number {
-  const bulkIndex = passages.findIndex(
+function findProofStartIndex(segments: readonly Segment[]): number {
+  const bulkIndex = segments.findIndex(
     ({ activity }) => activity === 'bulk' || activity === 'chill',
   );
-  const shapeIndex = passages.findIndex(
+  const shapeIndex = segments.findIndex(
     ({ text }, index) =>
       index > bulkIndex &&
       text.split(/[,.]| and /).some((clause) => findActivity(clause) === 'shape'),
@@ -117,11 +118,11 @@ function findProofStartIndex(passages: readonly Passage[]): number {
 }
 
 export function buildMethodStages(steps: readonly Step[]): ImportedStage[] {
-  const passages = mergePassages(steps.flatMap(splitStep), '\n', isSameStage);
-  const proofStartIndex = findProofStartIndex(passages);
-  return passages.map(({ title = '', text, mentions, ...passage }, index) => {
+  const segments = mergeSegments(steps.flatMap(splitStep), '\n', isSameStage);
+  const proofStartIndex = findProofStartIndex(segments);
+  return segments.map(({ title = '', text, mentions, ...segment }, index) => {
     const activity =
-      passage.activity === 'bulk' && index >= proofStartIndex ? 'proof' : passage.activity;
+      segment.activity === 'bulk' && index >= proofStartIndex ? 'proof' : segment.activity;
     return {
       id: `stage-${index + 1}`,
       kind: activity ? STAGE_KIND_BY_ACTIVITY[activity] : 'other',
@@ -129,6 +130,7 @@ export function buildMethodStages(steps: readonly Step[]): ImportedStage[] {
       title: formatName(title),
       instructions: text.charAt(0).toUpperCase() + text.slice(1),
       ...calculateTiming(
+        text,
         hasDuration(mentions) ? mentions : [...findTimeMentions(title), ...mentions],
       ),
     };

@@ -1,10 +1,11 @@
 // Gives each preferment of the ingredient list the stage at which it is built.
 import type { ImportedStage } from '../importedRecipe';
-import type { ParsedRow } from '../ingredients/ingredientLine';
+import type { ParsedRow } from '../ingredients/ingredientRow';
 import type { RowGroup } from '../ingredients/rowGroup';
 import { describesPrefermentBuild, findBuildWord } from '../outline/headings';
 import { formatName, removeParentheses } from '../text/words';
-import { calculateTiming, findTimeMentions } from './timing';
+import { findTimeMentions } from './timeMentions';
+import { calculateTiming } from './timing';
 
 export const MIN_PREFERMENT_DURATION_MIN = 120;
 const MIX_STAGE: ImportedStage = {
@@ -48,7 +49,10 @@ export function assignPrefermentStages(
     const id = `preferment-${prefermentStages.length + 1}`;
     otherStages = otherStages.filter((stage) => stage !== buildStage);
     prefermentStages.push({
-      ...(buildStage ?? { instructions: '', ...calculateTiming(findTimeMentions(group.title)) }),
+      ...(buildStage ?? {
+        instructions: '',
+        ...calculateTiming(group.title, findTimeMentions(group.title)),
+      }),
       id,
       kind: 'preferment',
       title: formatName(removeParentheses(group.title)),

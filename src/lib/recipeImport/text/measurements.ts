@@ -9,7 +9,7 @@ export const MAX_MEASURED_LENGTH = 400;
 export const UNITLESS_MARKER = '¤';
 
 type Dimension =
-  'mass' | 'volume' | 'time' | 'percent' | 'length' | 'packet' | 'unitless' | 'other';
+  'mass' | 'volume' | 'time' | 'percent' | 'ignored' | 'packet' | 'unitless' | 'other';
 
 export interface Measurement {
   dimension: Dimension;
@@ -33,8 +33,12 @@ const EXTRA_UNITS: Record<string, Unit & { spellings: string }> = {
     factor: 1,
     spellings: 'gr|grs|gm|gms|gramm|gramme|grammes|grammi|gramos',
   },
-  kg: { dimension: 'mass', factor: 1000, spellings: 'kgs|kilo|kilos|kilogramm' },
-  ml: { dimension: 'volume', factor: 1, spellings: 'cc|millilitre|millilitres|mililitros' },
+  kg: { dimension: 'mass', factor: 1000, spellings: 'k|kgs|kilo|kilos|kilogramm|chilo' },
+  ml: {
+    dimension: 'volume',
+    factor: 1,
+    spellings: 'cc|c.c|c.c.|millilitre|millilitres|mililitros',
+  },
   cl: { dimension: 'volume', factor: 10, spellings: 'centilitres' },
   l: { dimension: 'volume', factor: 1000, spellings: 'lt|litre|litres|litro|litri|litros' },
   tsp: {
@@ -64,6 +68,8 @@ const EXTRA_UNITS: Record<string, Unit & { spellings: string }> = {
     spellings: 'handfuls|glass|mug|Tasse|verre|bicchiere|vaso|taza',
   },
   [UNITLESS_MARKER]: { dimension: 'unitless', factor: 1, spellings: 'Stück' },
+  // Neither a time of day nor an energy is an amount.
+  kcal: { dimension: 'ignored', factor: 1, spellings: 'calories|am|pm|a.m.|p.m.|Uhr' },
   '%': { dimension: 'percent', factor: 1, spellings: 'percent' },
   min: {
     dimension: 'time',
@@ -111,10 +117,10 @@ export function isMetric({ unitId }: Measurement): boolean {
 
 function getUnit(unitId: string): Unit {
   const grams = convertUnit(1, unitId, 'gram');
-  const millilitres = convertUnit(1, unitId, 'milliliter');
   if (grams !== null) return { dimension: 'mass', factor: grams };
+  const millilitres = convertUnit(1, unitId, 'milliliter');
   if (millilitres !== null) return { dimension: 'volume', factor: millilitres };
-  return { dimension: convertUnit(1, unitId, 'inch') === null ? 'other' : 'length', factor: 1 };
+  return { dimension: convertUnit(1, unitId, 'inch') === null ? 'other' : 'ignored', factor: 1 };
 }
 
 /** `text` must come from `normalizeNumbers`. The indexes refer to it. */

@@ -18,11 +18,11 @@ const REWRITES: [RegExp, string][] = [
   // Ranges in words: "20 to 25", "2 bis 3".
   [/([\d¼-¾]) (?:to|or|bis|oder|à|ou|a|o) (?=\d)/gi, '$1-'],
   // "28C" is a temperature, not 28 cups.
-  [/\b(\d{2,3}) ?º? ?([cf])\b/gi, '$1 °$2'],
+  [/\b(\d{2,3}) ?º? ?([cf])\b(?!\.c)/gi, '$1 °$2'],
   // Minutes without a unit: "1h30", "1 h 30".
   [/(\d) ?h ?([0-5]\d)(?![\d°]| ?m| °)/gi, '$1 h $2 min'],
-  // The library needs spaces around a unit: "1lb2oz", "500g/1lb", "2x7g".
-  [/([\d¼-¾⅐-⅞])(?=[a-z])/gi, '$1 '],
+  // The library needs spaces around a unit: "1lb2oz", "500g/1lb", "2x7g". "H2O" and "550er" are words.
+  [/([\d¼-¾⅐-⅞])(?!o\b|er\b)(?=[a-z])/gi, '$1 '],
   [/(\d (?:h|hr|lb|lbs|x))(?=\d)/gi, '$1 '],
   [/([a-z.%] ?\/|[+=×≈])(?=[\d¼-¾⅐-⅞])/gi, '$1 '],
   // The library would take the plus in "700 g + 50 g" as the sign of 50.
@@ -30,6 +30,7 @@ const REWRITES: [RegExp, string][] = [
   // An adjective hides the unit: "1 level tbsp", "10 more minutes".
   [/([\d¼-¾⅐-⅞]) ?(?:level|heaped|heaping|scant|rounded|more|additional|\+) /gi, '$1 '],
   [/^(?:a )?pinch\b/i, '1 pinch'],
+  [/^(?:half an?|ein halbe[rs]|un demi|mezzo|medio)[ -]/i, '1/2 '],
 ];
 
 /** Rewrites regional and compact notations to those that `findMeasurements` reads. */

@@ -8,6 +8,7 @@ export interface SourceLine {
   isMarkedAsHeading: boolean;
   isListItem: boolean;
   isAfterBlankLine: boolean;
+  indentWidth: number;
 }
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -26,7 +27,7 @@ const STEP_NUMBER =
   /^(?:(?:step|schritt|étape|pass?o) \d{1,2}\b ?[-–.:)]?|\d{1,2}[.)](?!\d))(?: \|)?/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-function readLine(rawLine: string, isAfterBlankLine: boolean): SourceLine {
+function parseSourceLine(rawLine: string, isAfterBlankLine: boolean): SourceLine {
   const line = rawLine.replace(IMAGE_OR_HTML_TAG, ' ').replace(/\s+/g, ' ').trim();
   const content = line
     .replace(HEADING_MARKER, '')
@@ -40,6 +41,7 @@ function readLine(rawLine: string, isAfterBlankLine: boolean): SourceLine {
     isMarkedAsHeading: HEADING_MARKER.test(line) || BOLD_LINE.test(line),
     isListItem: BULLETS.test(line) || STEP_NUMBER.test(line),
     isAfterBlankLine,
+    indentWidth: rawLine.length - rawLine.trimStart().length,
   };
 }
 
@@ -53,6 +55,6 @@ export function splitSourceLines(text: string): SourceLine[] {
       .split(LINE_BREAK),
   );
   return rawLines
-    .map((rawLine, index) => readLine(rawLine, rawLines[index - 1]?.trim() === ''))
+    .map((rawLine, index) => parseSourceLine(rawLine, rawLines[index - 1]?.trim() === ''))
     .filter((line) => LETTER_OR_DIGIT.test(line.sourceText));
 }
