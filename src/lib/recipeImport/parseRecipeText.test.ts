@@ -64,6 +64,7 @@ it.each([
   ['WEEKEND LOAF', 'Weekend loaf'],
   ['layout: post\ntitle: "Tin loaf"', 'Tin loaf'],
   ['Gran’s rolls, 1962', 'Gran’s rolls, 1962'],
+  ['Home Recipes Shop\n# Rye \\(dark\\)', 'Rye (dark)'],
   ['Ingredients', ''],
 ])('takes from %j the name %j', (header, expectedName) => {
   expect(parseRecipeText(`${header}\n${ROWS}`).name).toBe(expectedName);

@@ -3,7 +3,7 @@ import { type CatalogEntry, findCatalogEntry } from '../../ingredientCatalog';
 import { createWordPattern, hasLetter, hasWord, removeParentheses } from '../text/words';
 import type { LineAmounts } from './amounts';
 
-const EMPTY_BRACKETS = /[([][ ,/|~.-]*[)\]]/g;
+const EMPTY_BRACKETS = /[([][ ,/|~≈.-]*[)\]]/g;
 const LEADING_PUNCTUATION = /^[ ,.:;|/=)\]–—-]+/;
 const TRAILING_PUNCTUATION = /[ ,.:;|/=~([–—…·-]+$/;
 const LEADING_PREPOSITION = /^(?:(?:of|de|di) |d['’])/i;

@@ -31,6 +31,7 @@ it.each([
   ['Medio kilo de harina', 500],
   ['600 c.c. de agua', 600],
   ['750g h2o', 750],
+  ['350 g water, ice cold (1.5 cups)', 350],
 ])('reads %j as a stated weight of %d g', (line, grams) => {
   expect(parseIngredientLine(line)).toMatchObject([{ grams, reason: undefined }]);
 });

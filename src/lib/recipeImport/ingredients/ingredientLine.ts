@@ -1,5 +1,6 @@
 // Splits a line that lists several ingredients: "500 g flour, sifted, 350 g water" has two.
 import { MAX_MEASURED_LENGTH } from '../text/measurements';
+import { removeParentheses } from '../text/words';
 import { type ParsedRow, parseRow } from './ingredientRow';
 
 /** Matches before a separator that is outside parentheses. */
@@ -29,6 +30,10 @@ function getItemBoundary(line: string): RegExp {
   return TRAILING_METRIC_AMOUNT.test(line) ? AFTER_METRIC_AMOUNT : BEFORE_METRIC_AMOUNT;
 }
 
+function hasNumberOutsideParentheses({ sourceText }: ParsedRow): boolean {
+  return /\p{N}/u.test(removeParentheses(sourceText));
+}
+
 function isNextItem(row: ParsedRow, previousRow: ParsedRow): boolean {
   // "500 g flour: 450 g white + 50 g rye"
   const isBreakdown =
@@ -36,7 +41,12 @@ function isNextItem(row: ParsedRow, previousRow: ParsedRow): boolean {
   // "500 g Mehl, 550 Weizen"
   const isTypeNumber =
     row.reason === 'missingUnit' && !previousRow.reason && row.role === previousRow.role;
-  return !isBreakdown && !isTypeNumber && !ALTERNATIVE_PREFIX.test(row.sourceText);
+  // "14 oz water, ice cold (1.75 cups)"
+  const isEquivalent =
+    hasNumberOutsideParentheses(previousRow) &&
+    !hasNumberOutsideParentheses(row) &&
+    row.role === previousRow.role;
+  return !isBreakdown && !isTypeNumber && !isEquivalent && !ALTERNATIVE_PREFIX.test(row.sourceText);
 }
 
 /** A part that does not start an item continues the one before it, as "sifted" does. */

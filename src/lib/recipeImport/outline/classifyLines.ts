@@ -28,7 +28,7 @@ const YIELD_FIELD = /^(?:makes|yields?|ergibt)\b:? (.{1,80}?)\.?$/i;
 /** "Prep time: 20 min", "Protein 8 g", "Serves 4". */
 const METADATA_LABELS = createWordPattern(
   '(?:prep|preparation|cook|cooking|bake|baking|rest|resting|rise|rising|total|active) time|(?:prep|cook) \\d+',
-  'serves|servings?|source|https?|calories|carbohydrates|carbs|protein|(?:total |saturated )?fat \\d+g?|fib(?:er|re)|sodium',
+  'serves|servings?|source|quelle|fonte|fuente|https?|calories|carbohydrates|carbs|protein|(?:total |saturated )?fat \\d+g?|fib(?:er|re)|sodium',
   'cook mode|prevent your screen|(?:skip|jump) to|(?:print|pin|save) recipe',
 );
 /** Names a sum or a portion rather than an ingredient. */
@@ -98,14 +98,18 @@ function canBeName(line: ClassifiedLine): boolean {
   return (
     line.type === 'text' &&
     line.text.length <= MAX_NAME_LENGTH &&
-    !/^[a-z]+: |\.$/.test(line.text) &&
+    !/^[a-z_]+: |\.$/.test(line.text) &&
     !isInstruction(line)
   );
 }
 
-/** Without a "Title:" field, the name is the first short line above the ingredients and the method. */
+/** Without a "Title:" field, the name is the Markdown title, else the first short line. */
 function findNameLine(lines: readonly ClassifiedLine[]): ClassifiedLine | undefined {
   if (lines.some((line) => line.type === 'name')) return undefined;
+  const titleLine = lines.find((line) => line.type === 'rows' || line.isMarkedAsTitle);
+  if (titleLine?.type === 'heading' && !titleLine.heading.isKeywordOnly && canBeName(titleLine)) {
+    return titleLine;
+  }
   const firstLine = lines.find(
     (line) => line.type === 'rows' || line.type === 'heading' || canBeName(line),
   );

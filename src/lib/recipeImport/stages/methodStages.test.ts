@@ -90,6 +90,13 @@ it('ignores a copy of the method above the ingredients', () => {
   expect(stages).toHaveLength(1);
 });
 
+it.each([
+  ['## Bulk (4 hours)\nKeep it warm.', [240]],
+  ['## Dough (4 hours)\nKnead well.\nLet rise 3 hours.', [0, 180]],
+])('reads the time in the title of %j only for a single stage', (method, expectedDurations) => {
+  expect(parseMethod(method).map((stage) => stage.durationMin)).toEqual(expectedDurations);
+});
+
 it('merges untimed steps with the wait that follows them', () => {
   expect(parseMethod('1. Find a bowl.\n2. Mix well.\n3. Rest 30 min.')).toMatchObject([
     { kind: 'mix', durationMin: 30, instructions: 'Find a bowl.\nMix well.\nRest 30 min.' },
@@ -108,6 +115,7 @@ it('joins a sentence that was wrapped', () => {
 it.each([
   '1. **Autolyse:** leave for 1 h.',
   'Autolyse\nLeave for 1 h.',
+  '## **2. Autolyse (optional)**\nLeave for 1 h.',
   '### Step 1 - Autolyse\nLeave for 1 h.',
 ])('takes the title from %j', (method) => {
   expect(parseMethod(method)).toMatchObject([

@@ -2,7 +2,7 @@
 import type { ImportedStage } from '../importedRecipe';
 import { describesPrefermentBuild } from '../outline/headings';
 import { MAX_MEASURED_LENGTH } from '../text/measurements';
-import { formatName } from '../text/words';
+import { formatName, removeParentheses } from '../text/words';
 import { type Activity, findActivity, STAGE_KIND_BY_ACTIVITY } from './activities';
 import { MIN_PREFERMENT_DURATION_MIN } from './prefermentStages';
 import { findTimeMentions, hasDuration, type TimeMention } from './timeMentions';
@@ -25,7 +25,7 @@ interface Segment {
 
 /** After the punctuation that ends a sentence, and before a word such as "then" that starts a further action. */
 const SENTENCE_BOUNDARY =
-  /(?<=[.!?]) (?=\p{Lu})|(?<=[,;]) (?=(?:and )?(?:then|remove|uncover|reduce|dann|puis|poi|luego) )/u;
+  /(?<=[.!?]) (?=\(?\p{Lu})|(?<=[,;]) (?=(?:and )?(?:then|remove|uncover|reduce|dann|puis|poi|luego) )/u;
 const MEASURABLE_CHUNK = new RegExp(
   `[^]{1,${MAX_MEASURED_LENGTH}}(?: |$)|[^]{1,${MAX_MEASURED_LENGTH}}`,
   'gu',
@@ -123,16 +123,16 @@ export function buildMethodStages(steps: readonly Step[]): ImportedStage[] {
   return segments.map(({ title = '', text, mentions, ...segment }, index) => {
     const activity =
       segment.activity === 'bulk' && index >= proofStartIndex ? 'proof' : segment.activity;
+    // The time in a title that heads several stages is their total.
+    const hasSubstages = index + 1 < segments.length && !segments[index + 1]?.title;
+    const titleMentions = hasDuration(mentions) || hasSubstages ? [] : findTimeMentions(title);
     return {
       id: `stage-${index + 1}`,
       kind: activity ? STAGE_KIND_BY_ACTIVITY[activity] : 'other',
       activity,
-      title: formatName(title),
+      title: formatName(removeParentheses(title)),
       instructions: text.charAt(0).toUpperCase() + text.slice(1),
-      ...calculateTiming(
-        text,
-        hasDuration(mentions) ? mentions : [...findTimeMentions(title), ...mentions],
-      ),
+      ...calculateTiming(text, [...titleMentions, ...mentions]),
     };
   });
 }

@@ -13,7 +13,8 @@ const MAX_FOLD_INTERVAL_MIN = 45;
 const FOLD_WORD = /fold|s&f|falten|rabat|pieghe|pliegue/i;
 const SET_COUNT = /\b([1-9]) (?:sets|rounds|series|giri)\b/i;
 const REPEAT_COUNT = /\brepeat\D{0,40}([1-9]) (more )?times/i;
-const FOLD_COUNT = /\b([1-9]) (?:x )?(?:(?:coil )?folds|stretch|s&f|rabats|pieghe|pliegues)/i;
+/** More than six folds are the movements of one set. */
+const FOLD_COUNT = /\b([1-6]) (?:x )?(?:(?:coil )?folds|stretch|s&f|rabats|pieghe|pliegues)/i;
 /** Counts sets only beside an interval: "fold the dough 4 times" is otherwise one set. */
 const TIMES_COUNT = /\b(\d{1,2}) ?(?:x\b|×|times|mal\b|fois|volte|veces)|[x×] ?(\d)\b/i;
 

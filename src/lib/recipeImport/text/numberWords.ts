@@ -20,6 +20,13 @@ const NUMBER_WORDS: Record<string, number> = {
   fifty: 50,
   sixty: 60,
   ninety: 90,
+  zwei: 2,
+  drei: 3,
+  vier: 4,
+  fünf: 5,
+  sechs: 6,
+  zehn: 10,
+  zwölf: 12,
 };
 const NUMBER_WORD = Object.keys(NUMBER_WORDS).join('|');
 /** "twenty" or "forty-five". */

@@ -5,6 +5,7 @@ export interface SourceLine {
   text: string;
   /** Like `text`, but a link keeps its address. */
   sourceText: string;
+  isMarkedAsTitle: boolean;
   isMarkedAsHeading: boolean;
   isListItem: boolean;
   isAfterBlankLine: boolean;
@@ -16,7 +17,7 @@ const INVISIBLE_CHARACTER = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const NO_BREAK_SPACE = /[\u00a0\u2009\u202f]/g;
 const IMAGE_OR_HTML_TAG = /!\[[^[\]]*\]\([^()]*\)|<\/?[a-z]+(?: [^<>]*)?\/?>/gi;
 const LINK = /\[([^[\]]*)\]\(([^()]*)\)/g;
-const EMPHASIS = /[*`]|\b_{1,2}|_{1,2}\b/g;
+const EMPHASIS_OR_ESCAPE = /[*`]|\b_{1,2}|_{1,2}\b|\\(?=[().])/g;
 const HEADING_MARKER = /^#{1,6} ?/;
 const BOLD_LINE = /^\*\*[^*\d]+\*\*:?$/;
 /** Up to four bullets, checkboxes or emoji. */
@@ -32,12 +33,13 @@ function parseSourceLine(rawLine: string, isAfterBlankLine: boolean): SourceLine
   const content = line
     .replace(HEADING_MARKER, '')
     .replace(BULLETS, '')
+    .replace(EMPHASIS_OR_ESCAPE, '')
     .replace(STEP_NUMBER, '')
-    .replace(EMPHASIS, '')
     .trim();
   return {
     text: content.replace(LINK, '$1'),
     sourceText: content.replace(LINK, '$1 ($2)'),
+    isMarkedAsTitle: line.startsWith('# '),
     isMarkedAsHeading: HEADING_MARKER.test(line) || BOLD_LINE.test(line),
     isListItem: BULLETS.test(line) || STEP_NUMBER.test(line),
     isAfterBlankLine,
