@@ -2,6 +2,7 @@ import type { Transaction } from '@/db/database';
 import { deleteBakeRow, findBake, listActiveBakes, upsertBakes } from '@/db/repositories/bakes';
 import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
 import { findRecipe } from '@/db/repositories/recipes';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import { deleteBakeTimer, findBakeTimer, upsertTimer } from '@/db/repositories/timers';
 import { t } from '@/i18n/i18n';
 import {
@@ -161,8 +162,8 @@ export function toggleWeighed(
 }
 
 async function removeBake(tx: Transaction, bakeId: string, now: number): Promise<void> {
-  await deleteBakeRow(tx, bakeId);
   await recordDeletion(tx, bakeId, now);
+  await deleteBakeRow(tx, bakeId);
 }
 
 /** Adds the bake to its recipe's history. A bake whose recipe was deleted has no history to join. */
@@ -184,7 +185,8 @@ export function saveFinishedBake(services: Services, bake: Bake): Promise<void> 
   return commitChange(services, async (tx, now) => {
     const recipeId = requireRecord(bake.recipeId, bake.id);
     requireRecord(await findRecipe(tx, recipeId), recipeId);
-    await upsertBakes(tx, [{ ...bake, updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, bake.id, now);
+    await upsertBakes(tx, [{ ...bake, updatedAt }]);
     await clearDeletion(tx, bake.id);
   });
 }

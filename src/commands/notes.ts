@@ -1,6 +1,7 @@
 import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
 import { deleteNoteRow, upsertNotes } from '@/db/repositories/notes';
 import { findRecipe } from '@/db/repositories/recipes';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import type { Note } from '@/lib/recipe';
 
 import { requireRecord } from './commandError';
@@ -14,7 +15,8 @@ export function saveNote(services: Services, input: NoteInput): Promise<string> 
   return commitChange(services, async (tx, now) => {
     requireRecord(await findRecipe(tx, input.recipeId), input.recipeId);
     const { id = services.createId(), createdAt = now } = input;
-    await upsertNotes(tx, [{ ...input, id, createdAt, updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertNotes(tx, [{ ...input, id, createdAt, updatedAt }]);
     await clearDeletion(tx, id);
     return id;
   });
@@ -22,7 +24,7 @@ export function saveNote(services: Services, input: NoteInput): Promise<string> 
 
 export function deleteNote(services: Services, id: string): Promise<void> {
   return commitChange(services, async (tx, now) => {
-    await deleteNoteRow(tx, id);
     await recordDeletion(tx, id, now);
+    await deleteNoteRow(tx, id);
   });
 }

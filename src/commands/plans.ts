@@ -2,6 +2,7 @@ import type { Transaction } from '@/db/database';
 import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
 import { deletePlanRow, findPlan, storedQuietHours, upsertPlans } from '@/db/repositories/plans';
 import { findRecipe } from '@/db/repositories/recipes';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import { getPlannedRecipe, type Plan } from '@/lib/planner/plan';
 import type { QuietHours } from '@/lib/planner/quietHours';
 import { isScaleFactorAllowed } from '@/lib/scaling';
@@ -18,15 +19,16 @@ export function savePlan(services: Services, input: PlanInput): Promise<string> 
   return commitChange(services, async (tx, now) => {
     requireRecord(await findRecipe(tx, input.recipeId), input.recipeId);
     const { id = services.createId() } = input;
-    await upsertPlans(tx, [{ ...input, id, updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertPlans(tx, [{ ...input, id, updatedAt }]);
     await clearDeletion(tx, id);
     return id;
   });
 }
 
 async function removePlan(tx: Transaction, planId: string, now: number): Promise<void> {
-  await deletePlanRow(tx, planId);
   await recordDeletion(tx, planId, now);
+  await deletePlanRow(tx, planId);
 }
 
 export function deletePlan(services: Services, planId: string): Promise<void> {

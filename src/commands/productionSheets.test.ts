@@ -91,9 +91,9 @@ describe('a deleted sheet', () => {
     });
   });
 
-  it('is restored with a new updatedAt', async () => {
+  it('is restored with an updatedAt later than its deletion', async () => {
     await createProductionSheet(services, deletedSheet);
-    expect(await listSheets()).toEqual([{ ...deletedSheet, updatedAt: WRITE_TIME }]);
+    expect(await listSheets()).toEqual([{ ...deletedSheet, updatedAt: WRITE_TIME + 1 }]);
   });
 
   it('loses its deletion record when it is restored', async () => {

@@ -4,6 +4,7 @@ import {
   findProductionSheet,
   upsertProductionSheets,
 } from '@/db/repositories/productionSheets';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import {
   MAX_ORDER_LINE_COUNT,
   type OrderLine,
@@ -23,7 +24,8 @@ export function createProductionSheet(
 ): Promise<string> {
   return commitChange(services, async (tx, now) => {
     const { id = services.createId(), lines = [], createdAt = now } = input;
-    await upsertProductionSheets(tx, [{ ...input, id, lines, createdAt, updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertProductionSheets(tx, [{ ...input, id, lines, createdAt, updatedAt }]);
     await clearDeletion(tx, id);
     return id;
   });
@@ -31,8 +33,8 @@ export function createProductionSheet(
 
 export function deleteProductionSheet(services: Services, id: string): Promise<void> {
   return commitChange(services, async (tx, now) => {
-    await deleteProductionSheetRow(tx, id);
     await recordDeletion(tx, id, now);
+    await deleteProductionSheetRow(tx, id);
   });
 }
 
@@ -43,7 +45,8 @@ function updateSheet(
 ): Promise<void> {
   return commitChange(services, async (tx, now) => {
     const sheet = requireRecord(await findProductionSheet(tx, id), id);
-    await upsertProductionSheets(tx, [{ ...sheet, ...getChanges(sheet), updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertProductionSheets(tx, [{ ...sheet, ...getChanges(sheet), updatedAt }]);
   });
 }
 

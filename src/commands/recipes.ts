@@ -1,6 +1,7 @@
 import { deleteBakeHistory } from '@/db/repositories/bakes';
 import { recordDeletion } from '@/db/repositories/deletedRecords';
 import { deleteRecipeRow, findRecipe, upsertRecipes } from '@/db/repositories/recipes';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import type { RecipeContent } from '@/lib/recipe';
 import { recipeContentSchema } from '@/lib/recipeSchema';
 
@@ -26,9 +27,8 @@ export function updateRecipe(
 ): Promise<void> {
   return commitChange(services, async (tx, now) => {
     const { createdAt } = requireRecord(await findRecipe(tx, id), id);
-    await upsertRecipes(tx, [
-      { ...recipeContentSchema.parse(content), id, createdAt, updatedAt: now },
-    ]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertRecipes(tx, [{ ...recipeContentSchema.parse(content), id, createdAt, updatedAt }]);
   });
 }
 
@@ -36,7 +36,7 @@ export function updateRecipe(
 export function deleteRecipe(services: Services, id: string): Promise<void> {
   return commitChange(services, async (tx, now) => {
     await deleteBakeHistory(tx, id);
-    await deleteRecipeRow(tx, id);
     await recordDeletion(tx, id, now);
+    await deleteRecipeRow(tx, id);
   });
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from '@/db/database';
 import { clearDeletion, recordDeletion } from '@/db/repositories/deletedRecords';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import {
   deleteStarterLogRow,
   findLastFeeding,
@@ -28,7 +29,8 @@ export async function writeStarterLog(
       `loggedAt must be at most ${now}, received ${loggedAt}`,
     );
   }
-  await upsertStarterLogs(tx, [{ ...input, loggedAt, updatedAt: now }]);
+  const updatedAt = await getNextVersionTime(tx, id, now);
+  await upsertStarterLogs(tx, [{ ...input, loggedAt, updatedAt }]);
   await clearDeletion(tx, id);
 }
 
@@ -65,7 +67,7 @@ export function repeatLastFeeding(services: Services, starterId: string): Promis
 
 export function deleteStarterLog(services: Services, id: string): Promise<void> {
   return commitChange(services, async (tx, now) => {
-    await deleteStarterLogRow(tx, id);
     await recordDeletion(tx, id, now);
+    await deleteStarterLogRow(tx, id);
   });
 }

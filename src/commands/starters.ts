@@ -1,4 +1,5 @@
 import { recordDeletion } from '@/db/repositories/deletedRecords';
+import { getNextVersionTime } from '@/db/repositories/recordVersions';
 import { deleteStarterRow, findStarter, upsertStarters } from '@/db/repositories/starters';
 import type { Starter, StarterContent } from '@/lib/starter/starter';
 
@@ -35,14 +36,15 @@ export function updateStarter(
 ): Promise<void> {
   return commitChange(services, async (tx, now) => {
     const starter = requireRecord(await findStarter(tx, id), id);
-    await upsertStarters(tx, [{ ...starter, ...changes, updatedAt: now }]);
+    const updatedAt = await getNextVersionTime(tx, id, now);
+    await upsertStarters(tx, [{ ...starter, ...changes, updatedAt }]);
   });
 }
 
 /** Also deletes the starter's logs. */
 export function deleteStarter(services: Services, id: string): Promise<void> {
   return commitChange(services, async (tx, now) => {
-    await deleteStarterRow(tx, id);
     await recordDeletion(tx, id, now);
+    await deleteStarterRow(tx, id);
   });
 }

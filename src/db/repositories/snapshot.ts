@@ -10,11 +10,11 @@ import { bakes } from '../schema/bakes';
 import { deletedRecords } from '../schema/deletedRecords';
 import { plans } from '../schema/plans';
 import { productionSheets } from '../schema/productionSheets';
-import { notes, recipes } from '../schema/recipes';
+import { notes } from '../schema/recipes';
 import { starterLogs, starters } from '../schema/starters';
 import { listRecipes, upsertRecipes } from './recipes';
+import { RECORD_TABLES } from './recordVersions';
 
-const RECORD_TABLES = [notes, bakes, plans, recipes, starterLogs, starters, productionSheets];
 const IS_BAKE_FINISHED = isNotNull(bakes.finishedAt);
 
 export async function readSnapshot(tx: Transaction): Promise<Snapshot> {

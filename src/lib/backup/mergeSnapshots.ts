@@ -2,6 +2,7 @@
 import { appendNameSuffix, type Recipe } from '../recipe';
 import { recipeContentSchema } from '../recipeSchema';
 import {
+  calculateVersionTime,
   COLLECTION_NAMES,
   type Collections,
   type DeletedRecord,
@@ -85,7 +86,7 @@ function mergeCollections(
       if (deletedAt === undefined || deletedAt < record.updatedAt) return [record];
       return restoreDeletedAt === undefined
         ? []
-        : [{ ...record, updatedAt: Math.max(restoreDeletedAt, deletedAt + 1) }];
+        : [{ ...record, updatedAt: calculateVersionTime(deletedAt, restoreDeletedAt) }];
     });
   }
 

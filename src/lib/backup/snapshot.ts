@@ -4,6 +4,7 @@ import type { Plan } from '../planner/plan';
 import type { ProductionSheet } from '../production/productionSheet';
 import type { Note, Recipe } from '../recipe';
 import type { Starter, StarterLog } from '../starter/starter';
+import { MS_PER_SEC } from '../time';
 
 export const SNAPSHOT_HEADER = { format: 'loafwright-backup', formatVersion: 1 } as const;
 
@@ -44,4 +45,14 @@ export interface Snapshot extends Collections {
 /** Identifies one saved state of a record. */
 export function getVersionKey({ id, updatedAt }: VersionedRecord): string {
   return `${id}.${updatedAt}`;
+}
+
+/**
+ * Returns the time of the version that follows one from `previousTime`. It is always later, even
+ * if `previousTime` came from a phone whose clock is ahead, so a merge keeps the change.
+ */
+export function calculateVersionTime(previousTime: number, now: number): number {
+  // The jitter keeps two phones that change the same version from producing equal times.
+  const jitterMs = now % MS_PER_SEC;
+  return previousTime < now ? now : previousTime + 1 + jitterMs;
 }
