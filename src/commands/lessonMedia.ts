@@ -1,7 +1,7 @@
 import type { Lesson } from '@/lib/learn/lessons';
 import { findPack } from '@/lib/learn/packs';
+import { runWithTimeout } from '@/services/runWithTimeout';
 
-import { runWithTimeout } from './runWithTimeout';
 import type { Services } from './services';
 
 async function requestSignedUrl({ api, billing }: Services, lesson: Lesson): Promise<string> {

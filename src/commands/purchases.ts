@@ -7,9 +7,9 @@ import {
 } from '@/lib/learn/ownership';
 import { type Pack, PRODUCT_IDS } from '@/lib/learn/packs';
 import type { PurchaseOutcome, StoreProduct } from '@/services/billing/billing';
+import { runWithTimeout } from '@/services/runWithTimeout';
 
 import { CommandError } from './commandError';
-import { runWithTimeout } from './runWithTimeout';
 import type { Services } from './services';
 
 function updateOwnership(

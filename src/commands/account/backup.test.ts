@@ -123,6 +123,13 @@ it.each([
   expect(server.backupsByEmail.get(EMAIL)).toEqual({ revision: 7, snapshot });
 });
 
+it('fails after 10 seconds when reading the response body never settles', async () => {
+  server.overrides['GET /backup'] = () => new Response(new ReadableStream());
+  const backup = backUpNow(otherPhone);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect((await backup).failure).toBe('willRetry');
+});
+
 it('uploads again after the server has lost the backup', async () => {
   server.backupsByEmail.clear();
   await backUpNow(phone);

@@ -1,9 +1,8 @@
 // The client of the Loafwright server. Its types are generated from server/openapi.json.
 import createClient, { type ClientOptions } from 'openapi-fetch';
 
+import { runWithTimeout } from '../runWithTimeout';
 import type { components, paths } from './schema';
-
-const REQUEST_TIMEOUT_MS = 10_000;
 
 type Schemas = components['schemas'];
 
@@ -42,14 +41,12 @@ interface Reply<Data> {
   response: Response;
 }
 
-/** The timeout also covers reading the body. */
+/** The timeout also covers reading the body, which on Android never settles once interrupted. */
 async function sendRequest<Data>(
   request: (signal: AbortSignal) => Promise<Reply<Data>>,
 ): Promise<ApiResult<Data>> {
-  const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const { data, error } = await request(controller.signal);
+    const { data, error } = await runWithTimeout(request);
     if (data !== undefined) return { isSuccess: true, data };
     return {
       isSuccess: false,
@@ -58,8 +55,6 @@ async function sendRequest<Data>(
     };
   } catch {
     return { isSuccess: false, code: 'unreachable' };
-  } finally {
-    clearTimeout(timeout);
   }
 }
 
