@@ -52,6 +52,13 @@ it('keeps an edit that is newer than the file', async () => {
   expect(await readRecipeNames(services)).toEqual(['Edited']);
 });
 
+it('makes no copy of a version from an earlier export', async () => {
+  await renameRecipe(services, 'Edited');
+  await exportData(services);
+  await importData(services);
+  expect(await readRecipeNames(services)).toEqual(['Edited']);
+});
+
 describe('a file from another phone', () => {
   let otherPhone;
 
@@ -76,6 +83,12 @@ describe('a file from another phone', () => {
     await renameRecipe(services, 'Here');
     await renameRecipe(otherPhone, 'There');
     expect(await importFromOtherPhone()).toEqual(['Here (other version)', 'There']);
+  });
+
+  it('keeps both versions when the change in the file is the older one', async () => {
+    await renameRecipe(otherPhone, 'There');
+    await renameRecipe(services, 'Here');
+    expect(await importFromOtherPhone()).toEqual(['Here', 'There (other version)']);
   });
 
   it('deletes nothing', async () => {

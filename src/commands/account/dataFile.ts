@@ -1,12 +1,12 @@
 // Export and import, with the backup's format and merge but without an account.
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { storedFileState } from '@/db/repositories/account';
+import { addFileVersions, storedFileState } from '@/db/repositories/account';
 import { applyMergeChanges, readSnapshot } from '@/db/repositories/snapshot';
 import { t } from '@/i18n/i18n';
 import { type MergeChanges, mergeSnapshots } from '@/lib/backup/mergeSnapshots';
 import { parseSnapshotText } from '@/lib/backup/parseSnapshot';
-import { getVersionKey, type Snapshot, SNAPSHOT_HEADER } from '@/lib/backup/snapshot';
+import { type Snapshot, SNAPSHOT_HEADER } from '@/lib/backup/snapshot';
 
 import { CommandError } from '../commandError';
 import { commitChange } from '../commitChange';
@@ -20,9 +20,7 @@ export async function exportData(services: Services): Promise<void> {
   const snapshot = await services.database.read(readSnapshot);
   const title = t('account.file.name', { date: lightFormat(Date.now(), 'yyyy-MM-dd') });
   await shareJsonFile(services, title, JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot }));
-  await services.database.write((tx) =>
-    storedFileState.update(tx, { versionKeys: snapshot.recipes.map(getVersionKey) }),
-  );
+  await services.database.write((tx) => addFileVersions(tx, snapshot.recipes));
 }
 
 function throwReadError(error: unknown): never {
@@ -56,15 +54,14 @@ export async function importData(services: Services): Promise<MergeChanges | und
   if (!incoming) return undefined;
 
   return commitChange(services, async (tx, now) => {
-    const filedKeys = new Set((await storedFileState.read(tx)).versionKeys);
+    const sharedKeys = new Set((await storedFileState.read(tx)).versionKeys);
     const changes = mergeSnapshots(await readSnapshot(tx), incoming, {
-      // An older version in the file needs no copy, because the file keeps it.
-      isVersionShared: (versionKey, side) => side === 'incoming' || filedKeys.has(versionKey),
+      isVersionShared: (versionKey) => sharedKeys.has(versionKey),
       conflictSuffix: t('account.merge.conflictSuffix'),
       restoreDeletedAt: now,
     });
     await applyMergeChanges(tx, changes);
-    await storedFileState.update(tx, { versionKeys: incoming.recipes.map(getVersionKey) });
+    await addFileVersions(tx, incoming.recipes);
     return changes;
   });
 }

@@ -1,3 +1,6 @@
+import { getVersionKey, type VersionedRecord } from '@/lib/backup/snapshot';
+
+import type { Transaction } from '../database';
 import { defineStoredValue } from './storedValue';
 
 export type BackupFailure =
@@ -34,7 +37,17 @@ export const INITIAL_BACKUP_STATE: BackupState = {
 
 export const storedBackupState = defineStoredValue('backupState', INITIAL_BACKUP_STATE);
 
-/** The recipe versions in the file that was last exported or imported. */
+/** The recipe versions in every file that this phone has exported or imported. */
 export const storedFileState = defineStoredValue<{ versionKeys: string[] }>('fileState', {
   versionKeys: [],
 });
+
+export async function addFileVersions(
+  tx: Transaction,
+  recipes: readonly VersionedRecord[],
+): Promise<void> {
+  const { versionKeys } = await storedFileState.read(tx);
+  await storedFileState.update(tx, {
+    versionKeys: [...new Set([...versionKeys, ...recipes.map(getVersionKey)])],
+  });
+}
