@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { storedOwnership } from '@/db/repositories/ownership';
+import { PRODUCT_IDS } from '@/lib/learn/packs';
 import { seedRunningBake } from '@test/factories';
 import {
   createFakeAccountServer,
@@ -24,6 +26,15 @@ it('wipes the rows, alerts and media at once while signed out and offline', asyn
   expect(await readRecipeNames(services)).toEqual([]);
   expect(services.notifier.getPendingRequests()).toEqual([]);
   expect(await services.mediaCache.findFile('guide.png')).toBeUndefined();
+});
+
+it('keeps owned packs unlocked', async () => {
+  const services = createTestServices();
+  services.billing.updateState({ ownedProductIds: PRODUCT_IDS });
+  await renderApp({ services, url: '/delete-data' });
+  await confirmDeletion();
+  const { ownedProductIds } = await services.database.read(storedOwnership.read);
+  expect(ownedProductIds).toEqual(PRODUCT_IDS);
 });
 
 describe('while signed in', () => {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { deleteMyData, type DeletionOutcome } from '@/commands/account/deleteMyData';
 import { type Session, startSession } from '@/commands/account/session';
+import { refreshOwnership } from '@/commands/purchases';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { t } from '@/i18n/i18n';
 import { type Account, useAccount } from '@/state/account';
@@ -64,6 +65,8 @@ function DeleteData({ account }: { account: Account }): ReactNode {
     });
     setAttempt({ outcome, email });
     if (outcome !== 'deleted') return;
+    // The wipe includes the cached ownership, and packs belong to the store account.
+    void runCommand(refreshOwnership);
     router.dismissTo('/');
     showToast({ icon: 'checkmark-circle', message: t('account.delete.done') });
   }
