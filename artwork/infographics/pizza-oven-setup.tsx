@@ -69,7 +69,7 @@ function Oven(): ReactElement {
 }
 
 const OVEN_LABELS = [
-  { y: -164, label: 'Broiler' },
+  { y: -164, label: 'Grill' },
   { y: 0, label: 'Steel or stone' },
   { y: 214, label: 'Rack for pans' },
 ];

@@ -196,3 +196,7 @@ it.each(LESSONS.filter(({ kind }) => kind === 'infographic'))(
     expect(png.readUInt32BE(16) / png.readUInt32BE(20)).toBeCloseTo(aspectRatio, 3);
   },
 );
+
+it('uses British spelling in lesson text', () => {
+  expect(JSON.stringify(LESSONS)).not.toMatch(/\b(center|color|flavor|gray|liter|mold|yogurt)/i);
+});
