@@ -13,6 +13,16 @@ export function SideCounter(): ReactElement {
   return <rect x={-360} y={COUNTER_Y} width={720} height={130} fill={colors.timer} />;
 }
 
+/** The counter from the side, with `children` standing on it at y = 0. */
+export function SideView({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      <SideCounter />
+      <Group y={COUNTER_Y}>{children}</Group>
+    </>
+  );
+}
+
 export function TopCounter({ flourOpacity }: { flourOpacity?: number }): ReactElement {
   return (
     <g>

@@ -1,4 +1,4 @@
-import { curveCatmullRom, curveCatmullRomClosed, curveLinearClosed, line } from 'd3-shape';
+import { curveCatmullRom, curveLinearClosed, line } from 'd3-shape';
 
 export type Point = [x: number, y: number];
 

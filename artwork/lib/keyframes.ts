@@ -1,4 +1,4 @@
-import { clamp, getItem, type Point } from './geometry';
+import { clamp, getItem } from './geometry';
 
 /** `[progress, value]` pairs in ascending order of progress. */
 export type Keyframes<Value> = [progress: number, value: Value][];

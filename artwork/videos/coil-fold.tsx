@@ -4,7 +4,8 @@ import { ArcArrow, Arrow } from '../components/Arrow';
 import { Bubbles, buildDomePath, Dough, DoughStrand } from '../components/Dough';
 import { Clip, Group } from '../components/Group';
 import { SideHand } from '../components/Hand';
-import { Clock, COUNTER_Y, SideCounter, WaterDrop } from '../components/Kitchen';
+import { SideView, WaterDrop } from '../components/Kitchen';
+import { RestingDough } from '../components/RestingDough';
 import { Badge } from '../components/Text';
 import { lerp } from '../lib/geometry';
 import {
@@ -130,12 +131,9 @@ function Coil({ phase, hasSleeve }: { phase: number; hasSleeve?: boolean }): Rea
 
 function CoilView({ phase }: { phase: number }): ReactElement {
   return (
-    <g>
-      <SideCounter />
-      <Group y={COUNTER_Y}>
-        <Coil phase={phase} />
-      </Group>
-    </g>
+    <SideView>
+      <Coil phase={phase} />
+    </SideView>
   );
 }
 
@@ -241,38 +239,32 @@ function RestScene({ progress }: SceneProps): ReactElement {
   const cover = easeBetween(progress, 0.12, 0.34);
   const rest = easeBetween(progress, 0.34, 0.8);
   return (
-    <g>
-      <SideCounter />
-      <Group y={COUNTER_Y}>
-        <Dish>
-          <Group y={-16}>
-            <Dough
-              outline={buildDomePath(
-                lerp(160, 200, rest),
-                lerp(138, 96, easeBetween(progress, 0, 0.6)),
-                0.6 - rest / 2,
-              )}
-            >
-              <Group y={-50}>
-                <Bubbles count={9} radiusX={125} radiusY={30} />
-              </Group>
-            </Dough>
-          </Group>
-        </Dish>
-        <Group y={lerp(-230, -128, cover)} opacity={easeBetween(cover, 0, 0.3)}>
-          <rect x={-34} y={-84} width={68} height={22} rx={11} fill={colors.accent} />
-          <path
-            d="M-256 0C-230-54-140-62 0-62S230-54 256 0Z"
-            fill={colors.surface}
-            fillOpacity={0.45}
-          />
-          <rect x={-274} y={-8} width={548} height={16} rx={8} fill={colors.accent} />
+    <RestingDough rest={rest} clockOpacity={easeBetween(progress, 0.28, 0.36)}>
+      <Dish>
+        <Group y={-16}>
+          <Dough
+            outline={buildDomePath(
+              lerp(160, 200, rest),
+              lerp(138, 96, easeBetween(progress, 0, 0.6)),
+              0.6 - rest / 2,
+            )}
+          >
+            <Group y={-50}>
+              <Bubbles count={9} radiusX={125} radiusY={30} />
+            </Group>
+          </Dough>
         </Group>
+      </Dish>
+      <Group y={lerp(-230, -128, cover)} opacity={easeBetween(cover, 0, 0.3)}>
+        <rect x={-34} y={-84} width={68} height={22} rx={11} fill={colors.accent} />
+        <path
+          d="M-256 0C-230-54-140-62 0-62S230-54 256 0Z"
+          fill={colors.surface}
+          fillOpacity={0.45}
+        />
+        <rect x={-274} y={-8} width={548} height={16} rx={8} fill={colors.accent} />
       </Group>
-      <Group y={-180} opacity={easeBetween(progress, 0.28, 0.36)}>
-        <Clock elapsed={rest / 2} label={`${Math.round(rest * 30)} min`} />
-      </Group>
-    </g>
+    </RestingDough>
   );
 }
 

@@ -8,6 +8,7 @@ import { HandPair, Mirror, SideHand, TopHand } from '../components/Hand';
 import { Basket, COUNTER_Y, SideCounter, TopCounter } from '../components/Kitchen';
 import { calculateRoll, RolledDough } from '../components/RolledDough';
 import { Badge } from '../components/Text';
+import { animateBasketTransfer } from '../lib/basketTransfer';
 import { createBlob, createRange, getItem, lerp, lerpPoint, offsetPoint } from '../lib/geometry';
 import { animateNumber, animatePose, easeBetween, getCycle, pulseBetween } from '../lib/keyframes';
 import type { SceneProps, VideoArtwork } from '../lib/lessons';
@@ -247,9 +248,7 @@ function EndsScene({ progress }: SceneProps): ReactElement {
 }
 
 function BasketScene({ progress }: SceneProps): ReactElement {
-  const carry = easeBetween(progress, 0.15, 0.6);
-  const lift = Math.sin(carry * Math.PI);
-  const release = easeBetween(progress, 0.62, 0.85);
+  const { carry, lift, release, badgeOpacity } = animateBasketTransfer(progress);
   return (
     <g>
       <TopCounter flourOpacity={0} />
@@ -264,7 +263,7 @@ function BasketScene({ progress }: SceneProps): ReactElement {
           spread={0}
         />
       </Group>
-      <Badge x={0} y={70} opacity={easeBetween(progress, 0.74, 0.82)}>
+      <Badge x={0} y={70} opacity={badgeOpacity}>
         Seam side up
       </Badge>
     </g>

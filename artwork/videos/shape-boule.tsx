@@ -7,6 +7,7 @@ import { Group } from '../components/Group';
 import { HandPair, Mirror, SideHand, TopHand } from '../components/Hand';
 import { Basket, COUNTER_Y, SideCounter, TopCounter } from '../components/Kitchen';
 import { Badge } from '../components/Text';
+import { animateBasketTransfer } from '../lib/basketTransfer';
 import { createBlob, getItem, lerp, lerpPoint, offsetPoint } from '../lib/geometry';
 import { animateNumber, animatePose, easeBetween, getCycle, pulseBetween } from '../lib/keyframes';
 import type { SceneProps, VideoArtwork } from '../lib/lessons';
@@ -207,9 +208,7 @@ function TurnScene({ progress }: SceneProps): ReactElement {
 }
 
 function BasketScene({ progress }: SceneProps): ReactElement {
-  const carry = easeBetween(progress, 0.15, 0.6);
-  const lift = Math.sin(carry * Math.PI);
-  const release = easeBetween(progress, 0.62, 0.85);
+  const { carry, lift, release, badgeOpacity } = animateBasketTransfer(progress);
   return (
     <g>
       <TopCounter flourOpacity={0} />
@@ -227,7 +226,7 @@ function BasketScene({ progress }: SceneProps): ReactElement {
           wristDeg={-8}
         />
       </Group>
-      <Badge x={0} y={95} opacity={easeBetween(progress, 0.74, 0.82)}>
+      <Badge x={0} y={95} opacity={badgeOpacity}>
         Seam side up
       </Badge>
     </g>

@@ -5,7 +5,8 @@ import { BowlDiagram } from '../components/BowlDiagram';
 import { Bubbles, buildDomePath, Dough, DoughStrand } from '../components/Dough';
 import { Clip, Group } from '../components/Group';
 import { SideHand, TopHand } from '../components/Hand';
-import { Bowl, Clock, COUNTER_Y, SideCounter, Towel, WaterDrop } from '../components/Kitchen';
+import { Bowl, COUNTER_Y, SideCounter, SideView, Towel, WaterDrop } from '../components/Kitchen';
+import { RestingDough } from '../components/RestingDough';
 import { Badge } from '../components/Text';
 import { lerp } from '../lib/geometry';
 import {
@@ -105,12 +106,9 @@ function Fold({ phase, hasSleeve }: { phase: number; hasSleeve?: boolean }): Rea
 
 function FoldView({ phase }: { phase: number }): ReactElement {
   return (
-    <g>
-      <SideCounter />
-      <Group y={COUNTER_Y}>
-        <Fold phase={phase} />
-      </Group>
-    </g>
+    <SideView>
+      <Fold phase={phase} />
+    </SideView>
   );
 }
 
@@ -251,26 +249,20 @@ function RestScene({ progress }: SceneProps): ReactElement {
   const cover = easeBetween(progress, 0.08, 0.3);
   const rest = easeBetween(progress, 0.3, 0.8);
   return (
-    <g>
-      <SideCounter />
-      <Group y={COUNTER_Y}>
-        <Bowl>
-          <Group y={-20}>
-            <Dough outline={buildDomePath(lerp(150, 205, rest), lerp(140, 118, rest), 1 - rest)}>
-              <Group y={-62}>
-                <Bubbles count={8} radiusX={120} radiusY={36} />
-              </Group>
-            </Dough>
-          </Group>
-        </Bowl>
-        <Group y={lerp(-300, -196, cover)} opacity={easeBetween(cover, 0, 0.3)}>
-          <Towel halfWidth={226} />
+    <RestingDough rest={rest} clockOpacity={easeBetween(progress, 0.24, 0.32)}>
+      <Bowl>
+        <Group y={-20}>
+          <Dough outline={buildDomePath(lerp(150, 205, rest), lerp(140, 118, rest), 1 - rest)}>
+            <Group y={-62}>
+              <Bubbles count={8} radiusX={120} radiusY={36} />
+            </Group>
+          </Dough>
         </Group>
+      </Bowl>
+      <Group y={lerp(-300, -196, cover)} opacity={easeBetween(cover, 0, 0.3)}>
+        <Towel halfWidth={226} />
       </Group>
-      <Group y={-180} opacity={easeBetween(progress, 0.24, 0.32)}>
-        <Clock elapsed={rest / 2} label={`${Math.round(rest * 30)} min`} />
-      </Group>
-    </g>
+    </RestingDough>
   );
 }
 
