@@ -89,12 +89,23 @@ describe('water temperature', () => {
     expect(screen.getByLabelText('Friction')).toHaveDisplayValue('12');
   });
 
-  it('prompts and disables saving while an input is invalid', async () => {
-    await openCalculator('water-temperature');
-    await fillField('Flour', '-5');
-    expect(screen.getByText('Enter 0 to 50 °C')).toBeOnTheScreen();
-    expect(screen.getByText('Check the fields below to see the answer')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save to recipe' })).toBeDisabled();
+  describe('with an invalid input', () => {
+    beforeEach(async () => {
+      await openCalculator('water-temperature');
+      await fillField('Flour', '-5');
+    });
+
+    it('shows the range of the field', () => {
+      expect(screen.getByText('Enter 0 to 50 °C')).toBeOnTheScreen();
+    });
+
+    it('replaces the result with a prompt', () => {
+      expect(screen.getByText('Check the fields below to see the answer')).toBeOnTheScreen();
+    });
+
+    it('disables saving', () => {
+      expect(screen.getByRole('button', { name: 'Save to recipe' })).toBeDisabled();
+    });
   });
 
   it('restores its inputs after a restart, in the current unit', async () => {
@@ -170,4 +181,22 @@ test('unit conversion answers in the weight unit of the settings', async () => {
   await openCalculator('conversion', { weightUnit: 'oz' });
   await selectOption('Weight');
   expect(screen.getByLabelText('1 lb is: 16 oz')).toBeOnTheScreen();
+});
+
+test('unit conversion answers an oven temperature with a dial setting', async () => {
+  await openCalculator('conversion');
+  await selectOption('Oven');
+  expect(screen.getByLabelText('450 °F is: 230 °C')).toBeOnTheScreen();
+});
+
+test('hydration repeats weights in ounces as they were typed', async () => {
+  await openCalculator('hydration', { weightUnit: 'oz' });
+  await fillFields({ Flour: 32, Water: 24, Starter: '' });
+  expect(screen.getByText('24 oz water ÷ 32 oz flour')).toBeOnTheScreen();
+});
+
+test('preferment splits weights in ounces exactly', async () => {
+  await openCalculator('preferment', { weightUnit: 'oz' });
+  await fillField('All flour', '40');
+  expect(screen.getByLabelText('Poolish: 24 oz')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {
   GAS_MARKS,
   getGramsPerMeasureUnit,
   isMassUnit,
+  roundToDialSetting,
   selectVolumeUnit,
 } from './conversion';
 
@@ -40,6 +41,18 @@ test.each([
   [392, 'F'],
 ])('convertDegrees gives %d °%s on both scales', (degrees, scale) => {
   expect(convertDegrees(degrees, scale)).toEqual({ C: 200, F: 392 });
+});
+
+test.each([
+  [450, 'F', 230, 'C'],
+  [350, 'F', 180, 'C'],
+  [500, 'F', 260, 'C'],
+  [200, 'C', 400, 'F'],
+  [250, 'C', 475, 'F'],
+  [77, 'F', 25, 'C'],
+  [100, 'C', 212, 'F'],
+])('roundToDialSetting turns %d °%s into %d °%s', (degrees, scale, expected, targetScale) => {
+  expect(roundToDialSetting(convertDegrees(degrees, scale), targetScale)).toBe(expected);
 });
 
 describe('findNearestGasMark', () => {

@@ -52,7 +52,8 @@ export const GAS_MARKS: readonly GasMark[] = [
   { mark: '9', degrees: { C: 240, F: 475 } },
 ];
 
-const GAS_MARK_STEP_F = 25;
+const DIAL_STEPS = { C: 10, F: 25 };
+const BOILING_POINT_C = 100;
 const FAHRENHEIT_UNITS: UnitSettings = { weightUnit: 'g', tempUnit: 'F' };
 
 /** An amount with a unit of its own is stored as typed, because the unit settings do not apply. */
@@ -106,7 +107,16 @@ export function convertDegrees(
     : { C: convertToStoredUnit(degrees, 'temperature', FAHRENHEIT_UNITS), F: degrees };
 }
 
+/** Up to boiling the value stays exact, because it is then a dough's temperature, not an oven's. */
+export function roundToDialSetting(
+  degrees: GasMark['degrees'],
+  scale: UnitSettings['tempUnit'],
+): number {
+  if (degrees.C <= BOILING_POINT_C) return degrees[scale];
+  return Math.round(degrees[scale] / DIAL_STEPS[scale]) * DIAL_STEPS[scale];
+}
+
 /** Returns undefined for a temperature beyond the ends of the dial. */
 export function findNearestGasMark(tempF: number): GasMark | undefined {
-  return GAS_MARKS.find(({ degrees }) => Math.abs(degrees.F - tempF) <= GAS_MARK_STEP_F / 2);
+  return GAS_MARKS.find(({ degrees }) => Math.abs(degrees.F - tempF) <= DIAL_STEPS.F / 2);
 }

@@ -1,7 +1,9 @@
 import { calculateFormula, type FormulaIngredient, groupIngredients } from '../formula';
 import { sumBy } from '../math';
 import type { Ingredient } from '../recipe';
-import { roundGrams } from '../scaling';
+import { roundWeight } from '../roundWeight';
+import { DEFAULT_SETTINGS } from '../settings';
+import type { UnitSettings } from '../units';
 import {
   adjustGrams,
   allocatePortions,
@@ -55,13 +57,18 @@ export function getHydrationRows(inputs: HydrationInputs): FormulaIngredient[] |
  * Changes the water of the final mix, largest row first, so that the dough reaches `targetPct`.
  * `waterName` names the new row of a dough that has no water there.
  */
-export function adjustWater(dough: Dough, targetPct: number, waterName: string): WaterAdjustment {
+export function adjustWater(
+  dough: Dough,
+  targetPct: number,
+  waterName: string,
+  units: UnitSettings = DEFAULT_SETTINGS,
+): WaterAdjustment {
   const { totalFlourGrams, totalWaterGrams } = calculateFormula(dough.ingredients);
   if (totalFlourGrams === 0) return { error: 'noFlour' };
   const missingGrams = (totalFlourGrams * targetPct) / 100 - totalWaterGrams;
   if (isNegligible(missingGrams)) return { deltaGrams: 0, ingredients: dough.ingredients };
 
-  const grams = roundGrams(Math.abs(missingGrams));
+  const grams = roundWeight(Math.abs(missingGrams), units);
   const waterRows = sortByWeightDescending(
     groupIngredients(dough).finalMix.filter((row) => row.role === 'water'),
   );

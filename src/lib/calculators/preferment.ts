@@ -2,7 +2,9 @@
 import { calculateFormula, getFlourAndWater, groupIngredients } from '../formula';
 import { removeFloatError, sumBy } from '../math';
 import type { Ingredient, Stage } from '../recipe';
-import { roundGrams } from '../scaling';
+import { roundWeight } from '../roundWeight';
+import { DEFAULT_SETTINGS } from '../settings';
+import type { UnitSettings } from '../units';
 import {
   adjustGrams,
   allocatePortions,
@@ -138,6 +140,7 @@ function resizePreferment(
   stage: Stage,
   role: MovedRole,
   targetGrams: number,
+  units: UnitSettings,
 ): PrefermentSplit {
   const prefermentRows = getPrefermentRows(dough, stage);
   const stageRows = prefermentRows.filter((row) => row.role === role);
@@ -155,7 +158,7 @@ function resizePreferment(
   if ((exactGrams ?? requiredGrams) < 0) return { error: 'belowStarter' };
   if ((exactGrams ?? requiredGrams) > availableGrams) return { error: `${role}Shortage` };
 
-  const deltaGrams = (exactGrams ?? roundGrams(requiredGrams)) - currentGrams;
+  const deltaGrams = (exactGrams ?? roundWeight(requiredGrams, units)) - currentGrams;
   const ingredients =
     deltaGrams > 0
       ? moveGrams(dough.ingredients, deltaGrams, finalRows, { rows: stageRows, stageId: stage.id })
@@ -171,12 +174,14 @@ export function splitPreferment(
   original: Dough,
   { flourPct, hydrationPct }: PrefermentTarget,
   template: PrefermentTemplate,
+  units: UnitSettings = DEFAULT_SETTINGS,
 ): PrefermentSplit {
   const flourGrams = (calculateFormula(original.ingredients).totalFlourGrams * flourPct) / 100;
   if (flourGrams === 0) return { error: 'noFlour' };
 
   const { dough, stage } = ensurePrefermentStage(original, template);
-  const flourSplit = resizePreferment(dough, stage, 'flour', flourGrams);
+  const flourSplit = resizePreferment(dough, stage, 'flour', flourGrams, units);
   if (flourSplit.error) return flourSplit;
-  return resizePreferment(flourSplit.dough, stage, 'water', (flourGrams * hydrationPct) / 100);
+  const waterGrams = (flourGrams * hydrationPct) / 100;
+  return resizePreferment(flourSplit.dough, stage, 'water', waterGrams, units);
 }

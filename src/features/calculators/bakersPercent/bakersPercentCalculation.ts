@@ -6,7 +6,7 @@ import { mergeCalculatedRows } from '@/lib/calculators/formulaRows';
 import type { Dough } from '@/lib/calculators/ingredientEdits';
 import { calculateFormula } from '@/lib/formula';
 import type { Ingredient } from '@/lib/recipe';
-import { roundGrams } from '@/lib/scaling';
+import { roundWeight } from '@/lib/roundWeight';
 
 import {
   type Answer,
@@ -42,7 +42,10 @@ function buildAnswer(
   flourGrams: number,
 ): Answer {
   const { hydrationPct, effectiveHydrationPct = 0, totalGrams } = calculateFormula(ingredients);
-  const grams = { flour: roundGrams(flourGrams), dough: roundGrams(totalGrams) };
+  const grams = {
+    flour: roundWeight(flourGrams, formatter.units),
+    dough: roundWeight(totalGrams, formatter.units),
+  };
   const liquid = hydrationPct
     ? { label: t('recipes.hydration'), pct: hydrationPct }
     : { label: t('recipes.liquids'), pct: effectiveHydrationPct };

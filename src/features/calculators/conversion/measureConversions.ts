@@ -12,7 +12,7 @@ import {
   VOLUME_UNITS,
 } from '@/lib/calculators/conversion';
 import { findCatalogEntry } from '@/lib/ingredientCatalog';
-import { roundGrams } from '@/lib/scaling';
+import { roundWeight } from '@/lib/roundWeight';
 import { WEIGHT_UNITS } from '@/lib/units';
 
 import {
@@ -93,7 +93,8 @@ export function buildVolumeConversion(
   const targetUnit = isFromWeight
     ? selectVolumeUnit(grams / gramsPerCup)
     : formatter.units.weightUnit;
-  const weight = createFigure(formatter, roundGrams(grams), 'weight');
+  const roundedGrams = roundWeight(grams, formatter.units);
+  const weight = createFigure(formatter, roundedGrams, 'weight');
   const source = `${formatFigure(convertAmount(unit))} ${ingredientName}`;
   const target = isFromWeight ? convertAmount(targetUnit) : weight;
   return {
@@ -111,7 +112,7 @@ export function buildVolumeConversion(
         name: ingredientName,
         weight: formatFigure(weight),
       }),
-      getRecipeUpdate: (recipe) => addCatalogIngredient(recipe, ingredientName, roundGrams(grams)),
+      getRecipeUpdate: (recipe) => addCatalogIngredient(recipe, ingredientName, roundedGrams),
     },
   };
 }

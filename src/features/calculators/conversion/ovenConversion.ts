@@ -6,7 +6,7 @@ import {
   convertDegrees,
   findNearestGasMark,
   GAS_MARKS,
-  type GasMark,
+  roundToDialSetting,
 } from '@/lib/calculators/conversion';
 import type { UnitSettings } from '@/lib/units';
 
@@ -17,10 +17,10 @@ const OTHER_SCALE = { C: 'F', F: 'C' } as const;
 
 function createDegreesFigure(
   { formatNumber }: Formatter,
-  degrees: GasMark['degrees'],
+  degrees: number,
   scale: UnitSettings['tempUnit'],
 ): Figure {
-  return { value: formatNumber(degrees[scale], 1), unit: t(`format.unit.${scale}`) };
+  return { value: formatNumber(degrees, 1), unit: t(`format.unit.${scale}`) };
 }
 
 function buildGasMarkConversion(formatter: Formatter, mark: string): Conversion {
@@ -28,9 +28,10 @@ function buildGasMarkConversion(formatter: Formatter, mark: string): Conversion 
   if (!degrees) return INCOMPLETE_CALCULATION;
 
   const { tempUnit } = formatter.units;
+  const otherScale = OTHER_SCALE[tempUnit];
   const source = t('calculators.conversion.gasMark', { mark });
-  const target = createDegreesFigure(formatter, degrees, tempUnit);
-  const detail = formatFigure(createDegreesFigure(formatter, degrees, OTHER_SCALE[tempUnit]));
+  const target = createDegreesFigure(formatter, degrees[tempUnit], tempUnit);
+  const detail = formatFigure(createDegreesFigure(formatter, degrees[otherScale], otherScale));
   return {
     answer: { label: t('calculators.conversion.source', { source }), ...target, detail },
     saveOptions: buildNoteOptions(source, joinDetails(formatFigure(target), detail)),
@@ -41,19 +42,29 @@ export function buildOvenConversion(
   formatter: Formatter,
   inputs: ConversionInputs['oven'],
 ): Conversion {
-  if (inputs.scale === 'gas') return buildGasMarkConversion(formatter, inputs.gasMark);
+  const { scale } = inputs;
+  if (scale === 'gas') return buildGasMarkConversion(formatter, inputs.gasMark);
   if (inputs.degrees === undefined) return INCOMPLETE_CALCULATION;
 
-  const degrees = convertDegrees(inputs.degrees, inputs.scale);
-  const source = formatFigure(createDegreesFigure(formatter, degrees, inputs.scale));
-  const target = createDegreesFigure(formatter, degrees, OTHER_SCALE[inputs.scale]);
+  const targetScale = OTHER_SCALE[scale];
+  const degrees = convertDegrees(inputs.degrees, scale);
+  const source = formatFigure(createDegreesFigure(formatter, inputs.degrees, scale));
+  const exact = createDegreesFigure(formatter, degrees[targetScale], targetScale);
+  const target = createDegreesFigure(
+    formatter,
+    roundToDialSetting(degrees, targetScale),
+    targetScale,
+  );
   const gasMark = findNearestGasMark(degrees.F);
   const gasText = gasMark && t('calculators.conversion.gasMark', { mark: gasMark.mark });
+  const exactText =
+    exact.value !== target.value &&
+    t('calculators.conversion.roundedFrom', { temp: formatFigure(exact) });
   return {
     answer: {
       label: t('calculators.conversion.source', { source }),
       ...target,
-      detail: gasText ?? t('calculators.conversion.noGasMark'),
+      detail: joinDetails(gasText, exactText) || t('calculators.conversion.noGasMark'),
     },
     saveOptions: buildNoteOptions(source, joinDetails(formatFigure(target), gasText)),
   };

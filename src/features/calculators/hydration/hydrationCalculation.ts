@@ -3,7 +3,7 @@ import { t } from '@/i18n/i18n';
 import { adjustWater, getHydrationRows, type HydrationInputs } from '@/lib/calculators/hydration';
 import type { Dough } from '@/lib/calculators/ingredientEdits';
 import { calculateFormula } from '@/lib/formula';
-import { roundGrams } from '@/lib/scaling';
+import { roundWeight } from '@/lib/roundWeight';
 
 import {
   type Calculation,
@@ -19,8 +19,8 @@ const REFUSALS = {
   excessWater: t('calculators.hydration.excessWater'),
 };
 
-function getWaterUpdate(recipe: Dough, targetPct: number): RecipeUpdate {
-  const adjustment = adjustWater(recipe, targetPct, WATER_NAME);
+function getWaterUpdate(formatter: Formatter, recipe: Dough, targetPct: number): RecipeUpdate {
+  const adjustment = adjustWater(recipe, targetPct, WATER_NAME, formatter.units);
   return adjustment.error
     ? { refusal: REFUSALS[adjustment.error] }
     : { ingredients: adjustment.ingredients };
@@ -48,13 +48,13 @@ export function buildHydrationCalculation(
     label: t('recipes.hydration'),
     ...createFigure(formatter, hydrationPct, 'percent'),
     detail: t('calculators.hydration.ratio', {
-      water: formatter.formatWeight(roundGrams(totalWaterGrams)),
-      flour: formatter.formatWeight(roundGrams(totalFlourGrams)),
+      water: formatter.formatWeight(roundWeight(totalWaterGrams, formatter.units)),
+      flour: formatter.formatWeight(roundWeight(totalFlourGrams, formatter.units)),
     }),
   };
   const saveOptions = {
     summary: t('calculators.hydration.saveSummary', { pct }),
-    getRecipeUpdate: (recipe: Dough): RecipeUpdate => getWaterUpdate(recipe, targetPct),
+    getRecipeUpdate: (recipe: Dough): RecipeUpdate => getWaterUpdate(formatter, recipe, targetPct),
   };
 
   const ingredients = rows.map((row) => ({
@@ -62,7 +62,12 @@ export function buildHydrationCalculation(
     id: row.role,
     name: t(`editor.roles.${row.role}`),
   }));
-  const adjustment = adjustWater({ ingredients, stages: [] }, targetPct, WATER_NAME);
+  const adjustment = adjustWater(
+    { ingredients, stages: [] },
+    targetPct,
+    WATER_NAME,
+    formatter.units,
+  );
   if (adjustment.error) {
     return {
       answer: { ...answer, warning: t('calculators.hydration.unreachable', { pct }) },

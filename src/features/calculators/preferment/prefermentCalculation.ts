@@ -71,7 +71,7 @@ export function buildPrefermentCalculation(
 
   const target = { flourPct, hydrationPct };
   const template = createTemplate(style);
-  const split = splitPreferment(dough, target, template);
+  const split = splitPreferment(dough, target, template, formatter.units);
   if (split.error) return { prompt: describeError(split.error), split };
 
   const preferment = calculateFormula(getPrefermentRows(split.dough, split.stage));
@@ -91,7 +91,8 @@ export function buildPrefermentCalculation(
         hydrationPct: formatter.formatPercent(hydrationPct),
       }),
       newRecipe: split.dough,
-      getRecipeUpdate: (recipe) => convertToUpdate(splitPreferment(recipe, target, template)),
+      getRecipeUpdate: (recipe) =>
+        convertToUpdate(splitPreferment(recipe, target, template, formatter.units)),
     },
   };
 }
