@@ -69,4 +69,11 @@ test('creates, feeds and measures a starter, and reads its graph by dragging', a
     await expect.poll(async () => (await graph.boundingBox()).y).toBeLessThan(initialY - 50);
     await expect(app.getText(/^150% at 4:/)).toBeVisible();
   });
+
+  await test.step('change the next feeding, which clears its copied height', async () => {
+    await app.pressButton('Log feeding');
+    await expect(app.getField('Height in jar')).toHaveValue('40');
+    await app.fillField('Flour', '100');
+    await expect(app.getField('Height in jar')).toHaveValue('');
+  });
 });

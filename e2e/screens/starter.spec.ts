@@ -78,6 +78,8 @@ test('established starters', async ({ app, capture }) => {
   await capture('starter-fridge');
   await app.launch('/starters/young');
   await capture('starter-young');
+  await app.advanceMinutes(6 * 60);
+  await capture('starter-immature');
   await app.launch('/starters/archived');
   await capture('starter-archived');
 });

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateSettings } from '@/commands/settings';
 import { fillField, pressButton, renderApp, selectOption } from '@test/renderApp';
 import { seedLog, seedStarter, STANDARD_FEEDING } from '@test/starterFactories';
 import { createTestServices } from '@test/testServices';
 
 /** Opens a starter that was fed at 6:00 AM, with an optional rise at 8:00 AM. */
-async function openStarter({ baselineMm, rise } = {}) {
+async function openStarter({ baselineMm, rise, weightUnit = 'g' } = {}) {
   const services = createTestServices();
+  await updateSettings(services, { weightUnit });
   const feeding = { ...STANDARD_FEEDING, heightMm: baselineMm };
   const starterId = await seedStarter(services, { fedAtHour: -3, feeding });
   if (rise) await seedLog(services, starterId, 'rise', -1, rise);
@@ -30,6 +32,17 @@ describe('a feeding', () => {
   it('clears the copied baseline when the ratio changes', async () => {
     await selectOption('1:5:5');
     expect(screen.getByLabelText('Height in jar')).toHaveDisplayValue('');
+  });
+
+  it('clears the copied baseline when a weight is typed', async () => {
+    await fillField('Flour', '100');
+    expect(screen.getByLabelText('Height in jar')).toHaveDisplayValue('');
+  });
+
+  it('keeps a typed baseline when a weight changes', async () => {
+    await fillField('Height in jar', '55');
+    await fillField('Flour', '100');
+    expect(screen.getByLabelText('Height in jar')).toHaveDisplayValue('55');
   });
 
   it('shows the resulting hydration', async () => {
@@ -115,4 +128,12 @@ it('logs a build for a bake as a feeding', async () => {
   await selectOption('1:5:5');
   await pressButton('Log as a feeding');
   expect(screen.getByRole('button', { name: 'Fed 1:5:5' })).toHaveTextContent(/30 \+ 150 \+ 150 g/);
+});
+
+it('applies a ratio exactly in ounces', async () => {
+  await openStarter({ weightUnit: 'oz' });
+  await pressButton('Log feeding');
+  await fillField('Starter kept', '1');
+  await selectOption('1:1:1');
+  expect(screen.getByLabelText('Flour')).toHaveDisplayValue('1');
 });

@@ -36,7 +36,7 @@ import { Sheet } from '@/ui/screen/Sheet';
 import { Text } from '@/ui/Text';
 
 import { RatioChips } from './RatioChips';
-import { useFeedingToast } from './useQuickFeeding';
+import { useFeedingToast } from './useFeedingToast';
 
 const DEFAULT_REQUIRED_GRAMS = 200;
 

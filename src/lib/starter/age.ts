@@ -4,6 +4,8 @@ import { MS_PER_DAY } from '../time';
 export const AGE_UNITS = ['days', 'weeks', 'months', 'years'] as const;
 export type AgeUnit = (typeof AGE_UNITS)[number];
 
+export const ESTABLISHED_AGE_DAYS = 14;
+
 export const AGE_COUNT_RANGE: NumberRange = {
   quantity: 'unitless',
   min: 0,

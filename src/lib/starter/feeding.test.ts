@@ -41,7 +41,9 @@ describe('listRatioOptions', () => {
 });
 
 it('applies a ratio to the retained starter', () => {
-  expect(applyRatio(20, { flourParts: 4.5, waterParts: 2.25 })).toEqual(STIFF_FEEDING);
+  expect(applyRatio(20, { flourParts: 4.5, waterParts: 2.25 }, { weightUnit: 'g' })).toEqual(
+    STIFF_FEEDING,
+  );
 });
 
 describe('calculateBuild', () => {

@@ -1,7 +1,8 @@
 import { calculateFormula } from '../formula';
 import type { NumberRange } from '../limits';
 import { removeFloatError, sumBy } from '../math';
-import { roundGrams } from '../scaling';
+import { roundWeight } from '../roundWeight';
+import type { UnitSettings } from '../units';
 
 export const WEIGHT_NAMES = ['retainedStarterGrams', 'flourGrams', 'waterGrams'] as const;
 export type FeedingWeights = Record<(typeof WEIGHT_NAMES)[number], number>;
@@ -69,11 +70,15 @@ export function getTotalParts({ flourParts, waterParts }: FeedingRatio): number 
   return 1 + flourParts + waterParts;
 }
 
-export function applyRatio(retainedStarterGrams: number, ratio: FeedingRatio): FeedingWeights {
+export function applyRatio(
+  retainedStarterGrams: number,
+  ratio: FeedingRatio,
+  units: UnitSettings,
+): FeedingWeights {
   return {
     retainedStarterGrams,
-    flourGrams: roundGrams(retainedStarterGrams * ratio.flourParts),
-    waterGrams: roundGrams(retainedStarterGrams * ratio.waterParts),
+    flourGrams: roundWeight(retainedStarterGrams * ratio.flourParts, units),
+    waterGrams: roundWeight(retainedStarterGrams * ratio.waterParts, units),
   };
 }
 

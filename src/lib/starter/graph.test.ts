@@ -95,3 +95,11 @@ describe('findNearestPoint', () => {
     expect(findNearestPoint([], NOW)).toBeUndefined();
   });
 });
+
+it('marks the peaks of a trend instead of its feedings', () => {
+  const unmeasuredCycles = Array.from({ length: 40 }, (_, index) => buildCycle(12 * (index - 41)));
+  const cycles = [...unmeasuredCycles, buildCycle(-12, { 6: 120 })];
+  expect(buildRiseSeries({ cycles, range: 'all' }, getTimeAtHour(0)).markers).toEqual([
+    { time: getTimeAtHour(-6), risePct: 120 },
+  ]);
+});

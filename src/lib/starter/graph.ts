@@ -24,6 +24,8 @@ export interface RiseSeries {
   lines: RisePoint[][];
   /** The points that touch can select. */
   points: RisePoint[];
+  /** The feedings, or a trend's own points, because its feedings would merge into a solid row. */
+  markers: RisePoint[];
   forecastLine: RisePoint[];
   feedingTimes: number[];
   /** The highest reading. */
@@ -82,10 +84,10 @@ function buildTrendLine(cycles: readonly Cycle[]): RisePoint[] {
 function buildLines(
   cycles: readonly Cycle[],
   forecast: RisePoint | undefined,
-): Pick<RiseSeries, 'kind' | 'lines' | 'points' | 'forecastLine'> {
+): Pick<RiseSeries, 'kind' | 'lines' | 'points' | 'markers' | 'forecastLine'> {
   if (cycles.length > MAX_CURVE_COUNT) {
     const points = buildTrendLine(cycles);
-    return { kind: 'trend', lines: [points], points, forecastLine: [] };
+    return { kind: 'trend', lines: [points], points, markers: points, forecastLine: [] };
   }
   const curves = cycles.map((cycle) => [getFeedingPoint(cycle), ...cycle.readings]);
   const currentCycle = cycles.at(-1);
@@ -93,6 +95,7 @@ function buildLines(
     kind: 'curves',
     lines: curves.filter((curve) => curve.length > 1),
     points: curves.flat(),
+    markers: cycles.map(getFeedingPoint),
     forecastLine: currentCycle && forecast ? buildForecastLine(currentCycle, forecast) : [],
   };
 }

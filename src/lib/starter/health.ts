@@ -1,9 +1,7 @@
 import { DOUBLED_RISE_PCT } from '../rise';
-import { getAgeDays } from './age';
+import { ESTABLISHED_AGE_DAYS, getAgeDays } from './age';
 import { findPeak, MIN_HEALTHY_RISE_PCT } from './cycles';
 import type { StarterOverview } from './status';
-
-const ESTABLISHED_AGE_DAYS = 14;
 
 export interface StarterHealth {
   level: 'establishing' | 'unmeasured' | 'weak' | 'active' | 'strong';

@@ -23,6 +23,15 @@ describe('getStarterStatus', () => {
     expect(getStatusAtHour(4, { cycles }).phase).toBe('falling');
   });
 
+  it('is immature at the forecast time of a new culture', () => {
+    expect(getStatusAtHour(6, { establishedAt: NOW }).phase).toBe('immature');
+  });
+
+  it('reports the peak of a new culture that has doubled', () => {
+    const cycles = [buildCycle(0, { 5: 100 })];
+    expect(getStatusAtHour(6, { cycles, establishedAt: NOW }).phase).toBe('peak');
+  });
+
   it('is unfed without a feeding', () => {
     expect(getStatusAtHour(1, { cycles: [] }).phase).toBe('unfed');
   });

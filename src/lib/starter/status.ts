@@ -1,5 +1,7 @@
 // Whether a starter is hungry, and when it can be mixed.
+import { DOUBLED_RISE_PCT } from '../rise';
 import { MS_PER_HOUR } from '../time';
+import { ESTABLISHED_AGE_DAYS, getAgeDays } from './age';
 import { type Cycle, getLatestRisePct, hasFallen } from './cycles';
 import { forecastPeak, type PeakForecast } from './forecast';
 import { getFeedDueAt, type Starter } from './starter';
@@ -14,7 +16,7 @@ export interface StarterOverview {
 }
 
 type PhaseStatus =
-  | { phase: 'archived' | 'overdue' | 'refrigerated' | 'unfed'; forecast?: undefined }
+  | { phase: 'archived' | 'overdue' | 'refrigerated' | 'unfed' | 'immature'; forecast?: undefined }
   | { phase: 'rising' | 'peak' | 'falling'; forecast: PeakForecast };
 
 export type StarterStatus = PhaseStatus & {
@@ -27,6 +29,14 @@ export function getNextFeedingAt({ starter, cycles }: StarterOverview): number {
   return getFeedDueAt(starter, cycles.at(-1)?.feeding.loggedAt);
 }
 
+/** Until a new culture has doubled, reaching the forecast's time does not make it ripe. */
+function isImmature({ starter, cycles }: StarterOverview, now: number): boolean {
+  return (
+    getAgeDays(starter.establishedAt, now) < ESTABLISHED_AGE_DAYS &&
+    cycles.flatMap(({ readings }) => readings).every(({ risePct }) => risePct < DOUBLED_RISE_PCT)
+  );
+}
+
 function getPhaseStatus(overview: StarterOverview, now: number): PhaseStatus {
   const { starter, cycles } = overview;
   if (starter.isArchived) return { phase: 'archived' };
@@ -36,9 +46,11 @@ function getPhaseStatus(overview: StarterOverview, now: number): PhaseStatus {
   const cycle = cycles.at(-1);
   const forecast = forecastPeak(cycles);
   if (!cycle || !forecast) return { phase: 'unfed' };
-  if (hasFallen(cycle) || now > forecast.time + PEAK_WINDOW_AFTER_MS)
-    return { phase: 'falling', forecast };
-  return { phase: now < forecast.time - PEAK_WINDOW_BEFORE_MS ? 'rising' : 'peak', forecast };
+  if (!hasFallen(cycle) && now < forecast.time - PEAK_WINDOW_BEFORE_MS)
+    return { phase: 'rising', forecast };
+  if (isImmature(overview, now)) return { phase: 'immature' };
+  const isPastPeak = hasFallen(cycle) || now > forecast.time + PEAK_WINDOW_AFTER_MS;
+  return { phase: isPastPeak ? 'falling' : 'peak', forecast };
 }
 
 export function getStarterStatus(overview: StarterOverview, now: number): StarterStatus {

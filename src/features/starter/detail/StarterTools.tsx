@@ -11,7 +11,7 @@ import { ListCard } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 
 import { describeMeasurements } from '../logs/logText';
-import { useRepeatFeeding } from '../useQuickFeeding';
+import { useRepeatFeeding } from '../useRepeatFeeding';
 
 function FridgeRow({ starter }: { starter: Starter }): ReactNode {
   const { formatQuantity } = useFormatter();

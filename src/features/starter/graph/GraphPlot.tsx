@@ -7,10 +7,10 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { buildAreaPath, buildLinePath } from '@/ui/chart/curvePaths';
 
 import {
-  getMarkerPositions,
   getPositions,
   GRAPH_HEIGHT,
   type GraphLayout,
+  omitOverlaps,
   PLOT_BOTTOM,
   PLOT_LEFT,
 } from './graphLayout';
@@ -30,6 +30,8 @@ export function GraphPlot({ series, layout }: GraphPartProps): ReactNode {
   const { lineWidth, markerRadius, markerOutline } =
     series.feedingTimes.length > MAX_SPARSE_FEEDING_COUNT ? DENSE_SIZES : SPARSE_SIZES;
   const curves = series.lines.map((points) => getPositions(points, layout));
+  const isTrend = series.kind === 'trend';
+  const markers = omitOverlaps(getPositions(series.markers, layout), 2 * markerRadius);
 
   return (
     <Svg width={width} height={GRAPH_HEIGHT}>
@@ -52,14 +54,14 @@ export function GraphPlot({ series, layout }: GraphPartProps): ReactNode {
         <Path d={curves.map(buildLinePath).join('')} />
         <Path d={buildLinePath(getPositions(series.forecastLine, layout))} strokeDasharray="2 6" />
       </G>
-      {getMarkerPositions(series.feedingTimes, layout, 2.2 * markerRadius).map((x) => (
+      {markers.map(([x, y]) => (
         <Circle
           key={x}
-          testID="feeding-marker"
+          testID={isTrend ? 'peak-marker' : 'feeding-marker'}
           cx={x}
-          cy={PLOT_BOTTOM}
+          cy={y}
           r={markerRadius}
-          fill={colors.primary}
+          fill={isTrend ? colors.timer : colors.primary}
           stroke={colors.outline}
           strokeWidth={markerOutline}
         />

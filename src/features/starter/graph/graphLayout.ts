@@ -62,15 +62,12 @@ export function getPositions(
   return points.map(({ time, risePct }) => [xScale(time), yScale(risePct)]);
 }
 
-/** Returns the x of each feeding, omitting those within `minDistance` of the previous marker. */
-export function getMarkerPositions(
-  feedingTimes: readonly number[],
-  { xScale }: GraphLayout,
-  minDistance: number,
-): number[] {
-  const positions: number[] = [];
-  for (const x of feedingTimes.map((time) => xScale(time))) {
-    if (x - (positions.at(-1) ?? -Infinity) >= minDistance) positions.push(x);
+/** Omits each position whose x is within `minDistance` of the previous one that was kept. */
+export function omitOverlaps(positions: readonly Position[], minDistance: number): Position[] {
+  const keptPositions: Position[] = [];
+  for (const position of positions) {
+    const previousX = keptPositions.at(-1)?.[0] ?? -Infinity;
+    if (position[0] - previousX >= minDistance) keptPositions.push(position);
   }
-  return positions;
+  return keptPositions;
 }

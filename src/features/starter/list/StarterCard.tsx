@@ -19,7 +19,7 @@ import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 import { FeedingDue } from '../FeedingDue';
 import { StarterJar } from '../StarterJar';
 import { describePhase, formatHeadline } from '../starterText';
-import { useRepeatFeeding } from '../useQuickFeeding';
+import { useRepeatFeeding } from '../useRepeatFeeding';
 
 const HEALTH_TONES = {
   establishing: 'accent',

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -8,6 +9,7 @@ import {
   DEFAULT_RATIO,
   DEFAULT_RETAINED_GRAMS,
   getFeedingWeights,
+  WEIGHT_NAMES,
 } from '@/lib/starter/feeding';
 import { FieldRow } from '@/ui/form/FieldRow';
 import { FormNumberField } from '@/ui/form/FormFields';
@@ -19,8 +21,6 @@ import { FeedingWeightFields } from './FeedingWeightFields';
 import type { LogFormProps } from './logFormProps';
 import { LogFormSheet } from './LogFormSheet';
 
-const DEFAULT_WEIGHTS = applyRatio(DEFAULT_RETAINED_GRAMS, DEFAULT_RATIO);
-
 export function FeedingForm({
   starterId,
   editedLog,
@@ -30,43 +30,45 @@ export function FeedingForm({
 }: LogFormProps): ReactNode {
   const formatter = useFormatter();
   const previousFeeding = findFeedingAt(otherLogs, editedLog?.loggedAt ?? Infinity);
-  const initialFeeding = editedLog ?? { ...DEFAULT_WEIGHTS, ...previousFeeding };
-  const form = useValidatedForm(
-    createFeedingSchema,
-    createFeedingValues(formatter, initialFeeding, initialTime),
-  );
+  const defaultWeights = applyRatio(DEFAULT_RETAINED_GRAMS, DEFAULT_RATIO, formatter.units);
+  const initialFeeding = editedLog ?? { ...defaultWeights, ...previousFeeding };
+  const initialValues = createFeedingValues(formatter, initialFeeding, initialTime);
+  const form = useValidatedForm(createFeedingSchema, initialValues);
+  const { control, setValue } = form;
 
   // A height copied from the previous feeding does not hold for a different amount.
-  function handleRatioChange(): void {
-    const isHeightCopied = !editedLog && form.getValues('heightMm').exactValue !== undefined;
-    if (isHeightCopied) form.setValue('heightMm', { text: '' });
-  }
+  const isHeightStale = useWatch({
+    control,
+    compute: (values) =>
+      !editedLog &&
+      values.heightMm.exactValue !== undefined &&
+      WEIGHT_NAMES.some((name) => values[name].text !== initialValues[name].text),
+  });
+  useEffect(() => {
+    if (isHeightStale) setValue('heightMm', { text: '' });
+  }, [isHeightStale, setValue]);
 
   return (
     <LogFormSheet kind="feeding" form={form} starterId={starterId} editedLog={editedLog}>
       <PastTimeField
-        control={form.control}
+        control={control}
         name="loggedAt"
         modes={editedLog ? [] : ['now', 'earlier']}
         modeLabel={t('starter.time.when')}
         timeLabel={t('starter.feeding.time')}
         days={days}
       />
-      <FeedingWeightFields
-        form={form}
-        previousWeights={getFeedingWeights(previousFeeding)}
-        onRatioChange={handleRatioChange}
-      />
+      <FeedingWeightFields form={form} previousWeights={getFeedingWeights(previousFeeding)} />
       <FieldRow>
         <FormNumberField
-          control={form.control}
+          control={control}
           name="tempC"
           quantity="temperature"
           label={t('starter.feeding.temperature')}
           placeholder={t('starter.feeding.optional')}
         />
         <FormNumberField
-          control={form.control}
+          control={control}
           name="heightMm"
           quantity="millimetres"
           label={t('starter.feeding.baseline')}

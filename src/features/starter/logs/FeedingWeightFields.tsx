@@ -56,13 +56,11 @@ function FeedingSummary({ weights, previousWeights }: FeedingSummaryProps): Reac
 
 interface FeedingWeightFieldsProps extends Pick<FeedingSummaryProps, 'previousWeights'> {
   form: UseFormReturn<FeedingValues, unknown, LogFormOutput>;
-  onRatioChange: () => void;
 }
 
 export function FeedingWeightFields({
   form: { control, setValue },
   previousWeights,
-  onRatioChange,
 }: FeedingWeightFieldsProps): ReactNode {
   const formatter = useFormatter();
   const inputs = useWatch({ control, name: WEIGHT_NAMES });
@@ -72,12 +70,15 @@ export function FeedingWeightFields({
   const weights = getFeedingWeights({ retainedStarterGrams, flourGrams, waterGrams });
 
   function handleSelectRatio(ratio: FeedingRatio): void {
-    const newWeights = applyRatio(retainedStarterGrams ?? DEFAULT_RETAINED_GRAMS, ratio);
+    const newWeights = applyRatio(
+      retainedStarterGrams ?? DEFAULT_RETAINED_GRAMS,
+      ratio,
+      formatter.units,
+    );
     for (const name of WEIGHT_NAMES) {
       const input = createNumberInput(formatter, newWeights[name], 'weight');
       setValue(name, input, { shouldDirty: true, shouldValidate: true });
     }
-    onRatioChange();
   }
 
   return (

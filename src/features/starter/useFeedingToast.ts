@@ -1,4 +1,4 @@
-import { deleteStarterLog, repeatLastFeeding } from '@/commands/starterLogs';
+import { deleteStarterLog } from '@/commands/starterLogs';
 import { t } from '@/i18n/i18n';
 import { useRunCommand } from '@/state/useRunCommand';
 import { useUndoToast } from '@/ui/overlay/useUndoToast';
@@ -13,13 +13,4 @@ export function useFeedingToast(): (logId: string) => void {
       () => runCommand(deleteStarterLog, logId),
       'checkmark-circle',
     );
-}
-
-export function useRepeatFeeding(starterId: string): () => Promise<void> {
-  const runCommand = useRunCommand();
-  const showFeedingToast = useFeedingToast();
-  return async () => {
-    const { value: logId } = await runCommand(repeatLastFeeding, starterId);
-    if (logId !== undefined) showFeedingToast(logId);
-  };
 }
