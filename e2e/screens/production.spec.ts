@@ -61,8 +61,11 @@ test('production sheet and its batches', async ({ app, capture }) => {
   await app.launch('/production/saturday-market/baguettes');
   await app.selectOption('Batch 2');
   await capture('production-batch-carry');
-  await app.getText('Built the preferment ahead?').scrollIntoViewIfNeeded();
+  await app.getText('Have the preferment ripe').scrollIntoViewIfNeeded();
   await capture('production-batch-preferment');
+  await app.pressButton('Start batch 2');
+  await app.getControl('checkbox', /^Poolish/).scrollIntoViewIfNeeded();
+  await capture('production-batch-bake');
   await app.launch('/production/long-text');
   await capture('production-sheet-long-text');
   await app.pressButton(/^Edit 12/);

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteRecipe, updateRecipe } from '@/commands/recipes';
+import { updateSettings } from '@/commands/settings';
 import { listActiveBakes } from '@/db/repositories/bakes';
 import { listProductionSheets } from '@/db/repositories/productionSheets';
+import { GRAMS_PER_OUNCE } from '@/lib/units';
 import { buildRecipe, seedRecipe } from '@test/factories';
 import { buildOrderLine, LEVAIN_LOAF, seedProductionSheet } from '@test/productionFactories';
-import { fillField, pressButton, renderApp, selectOption } from '@test/renderApp';
+import { closeApp, fillField, pressButton, renderApp, selectOption } from '@test/renderApp';
 import { createTestServices } from '@test/testServices';
 
 let services;
@@ -155,6 +157,15 @@ describe('weights', () => {
     expect(screen.getByLabelText('Flour, 14,944 g')).toBeOnTheScreen();
   });
 
+  it('adds up an order in ounces exactly', async () => {
+    await updateSettings(services, { weightUnit: 'oz' });
+    await seedProductionSheet(services, {
+      lines: [buildOrderLine({ recipeId, pieceGrams: 32 * GRAMS_PER_OUNCE })],
+    });
+    await openSheet();
+    expect(screen.getByText('1 batch of 768 oz')).toBeOnTheScreen();
+  });
+
   it('shows a preferment for all batches', async () => {
     await updateRecipe(services, recipeId, LEVAIN_LOAF);
     await openSheet();
@@ -194,6 +205,22 @@ describe('batches', () => {
     await openDough();
     await pressButton('Start batch 1');
     expect(screen.getByRole('checkbox', { name: 'Flour, 7,472 g' })).toBeOnTheScreen();
+  });
+
+  it("starts a bake at the final mix, with the batch's share of the preferment", async () => {
+    await updateRecipe(services, recipeId, LEVAIN_LOAF);
+    await openDough();
+    await pressButton('Start batch 1');
+    expect(screen.getByRole('checkbox', { name: 'Levain, 2,699 g' })).toBeOnTheScreen();
+  });
+
+  it('keeps a batch started after its recipe is renamed', async () => {
+    await openDough();
+    await startBatch(1);
+    closeApp();
+    await updateRecipe(services, recipeId, buildRecipe({ name: 'Tin loaf' }));
+    await openSheet();
+    expect(screen.getByText('1 of 2 started')).toBeOnTheScreen();
   });
 
   it('starts each batch as its own bake', async () => {

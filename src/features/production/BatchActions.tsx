@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { startBake } from '@/commands/bakes';
+import { startBatch } from '@/commands/batches';
 import { useOpenNewBake } from '@/components/timer/useOpenNewBake';
 import { t } from '@/i18n/i18n';
 import { useRunCommand } from '@/state/useRunCommand';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 
-import { formatBatchBakeName } from './batchBakes';
 import type { BatchProps } from './BatchCard';
 
 export function BatchActions({ dough, batchIndex, bake }: BatchProps): ReactNode {
@@ -16,8 +15,7 @@ export function BatchActions({ dough, batchIndex, bake }: BatchProps): ReactNode
   const openNewBake = useOpenNewBake();
 
   async function handleStart(): Promise<void> {
-    const name = formatBatchBakeName(dough, batchIndex);
-    const { value: entry } = await runCommand(startBake, dough.recipeId, dough.scaleFactor, name);
+    const { value: entry } = await runCommand(startBatch, dough, batchIndex);
     if (entry) openNewBake(entry);
   }
 

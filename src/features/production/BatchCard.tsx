@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
-import { describeCarry, formatPieces } from './productionText';
+import { describeCarry, formatDoughWeight, formatPieces } from './productionText';
 
 export interface BatchProps {
   dough: Dough;
@@ -54,7 +54,7 @@ function StartedBadge({ startedAt }: { startedAt: number }): ReactNode {
 
 /** A batch's weight and the pieces to divide it into. */
 export function BatchCard({ dough, batchIndex, bake }: BatchProps): ReactNode {
-  const { formatWeight } = useFormatter();
+  const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
 
   return (
@@ -64,7 +64,9 @@ export function BatchCard({ dough, batchIndex, bake }: BatchProps): ReactNode {
           <Text variant="label">
             {t('production.batch.position', { position: batchIndex + 1, total: dough.batchCount })}
           </Text>
-          <FittedNumber variant="numberLarge">{formatWeight(dough.batchGrams)}</FittedNumber>
+          <FittedNumber variant="numberLarge">
+            {formatDoughWeight(formatter, dough.batchGrams)}
+          </FittedNumber>
           {bake && <StartedBadge startedAt={bake.startedAt} />}
         </Column>
         {!isCompact && (

@@ -6,6 +6,7 @@ import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { groupIngredients } from '@/lib/formula';
 import { clamp } from '@/lib/math';
+import { findBatchBakes } from '@/lib/production/batchBakes';
 import type { Dough } from '@/lib/production/production';
 import { type ProductionDetail, useProductionDetail } from '@/state/productionSheets';
 import { Callout } from '@/ui/Callout';
@@ -15,7 +16,6 @@ import { Screen } from '@/ui/screen/Screen';
 import { NotFoundScreen } from '@/ui/screen/StatusScreens';
 
 import { BatchActions } from './BatchActions';
-import { findBatchBakes } from './batchBakes';
 import { BatchCard } from './BatchCard';
 import { WeightCard } from './WeightCard';
 import { createFinalMixList, createToppingsList } from './weightLists';

@@ -6,6 +6,7 @@ import { getRecipeIllustration } from '@/components/recipeAppearance';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { Bake } from '@/lib/bake';
+import { findBatchBakes } from '@/lib/production/batchBakes';
 import type { Dough, InvalidDough } from '@/lib/production/production';
 import type { OrderLine } from '@/lib/production/productionSheet';
 import { spacing } from '@/theme/tokens';
@@ -19,7 +20,6 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
-import { findBatchBakes } from './batchBakes';
 import { describeBatches, describeDoughError, formatPieces } from './productionText';
 
 interface DoughCardProps<Group = Dough | InvalidDough> {

@@ -13,7 +13,7 @@ import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
-import { describeSheetSettings, listProductionStats } from './productionText';
+import { describeSheetSettings, formatDoughWeight, listProductionStats } from './productionText';
 
 export function ProductionSummary({
   detail: { sheet, production },
@@ -30,7 +30,7 @@ export function ProductionSummary({
         <Column flex={1}>
           <Text variant="label">{t('recipes.scale.result')}</Text>
           <FittedNumber variant="numberLarge">
-            {formatter.formatWeight(production.totalGrams)}
+            {formatDoughWeight(formatter, production.totalGrams)}
           </FittedNumber>
         </Column>
         <IconButton

@@ -12,6 +12,7 @@ import {
   describeCarry,
   describeDoughError,
   describeSheetSettings,
+  formatDoughWeight,
   formatPieces,
   listProductionStats,
 } from './productionText';
@@ -154,7 +155,7 @@ export function renderProductionDocument(
       t('production.print.printed', { date }),
     ),
     stats: [
-      { label: t('recipes.scale.result'), value: formatter.formatWeight(totalGrams) },
+      { label: t('recipes.scale.result'), value: formatDoughWeight(formatter, totalGrams) },
       ...listProductionStats(formatter, production),
     ],
     body: html`${invalidDoughs.map((dough) => renderWarning(formatter, dough))}

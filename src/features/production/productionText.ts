@@ -6,6 +6,11 @@ import { MAX_DOUGH_GRAMS } from '@/lib/limits';
 import type { BatchDivision } from '@/lib/production/division';
 import type { Dough, InvalidDough, Production } from '@/lib/production/production';
 import { MAX_BATCH_COUNT, type Pieces, type SheetSettings } from '@/lib/production/productionSheet';
+import { roundWeight } from '@/lib/roundWeight';
+
+export function formatDoughWeight({ formatWeight, units }: Formatter, grams: number): string {
+  return formatWeight(roundWeight(grams, units));
+}
 
 /** "24 × 900 g". */
 export function formatPieces(formatter: Formatter, { pieceCount, pieceGrams }: Pieces): string {
@@ -42,7 +47,7 @@ export function listProductionStats(
 export function describeBatches(formatter: Formatter, { batchCount, batchGrams }: Dough): string {
   return t('production.batch.summary', {
     count: batchCount,
-    weight: formatter.formatWeight(batchGrams),
+    weight: formatDoughWeight(formatter, batchGrams),
   });
 }
 

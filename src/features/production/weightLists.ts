@@ -14,6 +14,8 @@ import {
   type PrefermentBuild,
 } from '@/lib/production/totals';
 
+import { formatDoughWeight } from './productionText';
+
 export interface WeightList {
   id: string;
   title: string;
@@ -63,7 +65,7 @@ export function createBuildLists(formatter: Formatter, doughs: readonly Dough[])
 }
 
 export function createFinalMixList(
-  { formatTemperature, formatWeight }: Formatter,
+  formatter: Formatter,
   { batchRecipe, batchGrams }: Dough,
 ): WeightList {
   const { doughTempC } = batchRecipe;
@@ -71,9 +73,9 @@ export function createFinalMixList(
     id: 'finalMix',
     title: t('production.batch.weigh'),
     subtitle: joinDetails(
-      t('production.batch.doughWeight', { weight: formatWeight(batchGrams) }),
+      t('production.batch.doughWeight', { weight: formatDoughWeight(formatter, batchGrams) }),
       doughTempC !== undefined &&
-        t('production.batch.doughTemp', { temp: formatTemperature(doughTempC) }),
+        t('production.batch.doughTemp', { temp: formatter.formatTemperature(doughTempC) }),
     ),
     rows: listFinalMixWeights(batchRecipe),
   };

@@ -2,7 +2,7 @@
 import { calculateFormula } from '../formula';
 import { removeFloatError, sumBy } from '../math';
 import type { Recipe } from '../recipe';
-import { calculateOrderGrams, isScaleFactorAllowed, roundGrams, scaleRecipe } from '../scaling';
+import { calculateOrderGrams, isScaleFactorAllowed, scaleRecipe } from '../scaling';
 import { MAX_BATCH_COUNT, type OrderLine, type ProductionSheet } from './productionSheet';
 
 interface OrderGroup {
@@ -13,7 +13,8 @@ interface OrderGroup {
 
 export interface Dough extends OrderGroup {
   error?: undefined;
-  /** Includes the loss, as does `batchGrams`. Both are rounded. */
+  sheetId: string;
+  /** Includes the loss, as does `batchGrams`. Neither is rounded. */
   totalGrams: number;
   batchGrams: number;
   batchCount: number;
@@ -47,7 +48,7 @@ function groupLinesByRecipe(lines: readonly OrderLine[]): OrderGroup[] {
 }
 
 function calculateDough(
-  { lossPct, mixerCapacityGrams }: ProductionSheet,
+  { id: sheetId, lossPct, mixerCapacityGrams }: ProductionSheet,
   recipe: Recipe,
   lines: OrderLine[],
 ): Dough | InvalidDough {
@@ -70,8 +71,9 @@ function calculateDough(
 
   return {
     ...group,
-    totalGrams: roundGrams(totalGrams),
-    batchGrams: roundGrams(batchGrams),
+    sheetId,
+    totalGrams,
+    batchGrams,
     batchCount,
     scaleFactor,
     batchRecipe: scaleRecipe(recipe, scaleFactor),
