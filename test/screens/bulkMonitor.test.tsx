@@ -17,10 +17,14 @@ async function logReading(fields, mode = 'Rise in %') {
   await pressButton('Save reading');
 }
 
-it('shows the elapsed time and the folds done', async () => {
+it('shows the elapsed time', async () => {
+  await advanceMinutes(35);
+  expect(screen.getByLabelText('Elapsed: 35 min')).toBeOnTheScreen();
+});
+
+it('counts the folds done', async () => {
   await advanceMinutes(35);
   await pressButton('Mark as done');
-  expect(screen.getByLabelText('Elapsed: 35 min')).toBeOnTheScreen();
   expect(screen.getByLabelText('Folds done: 1 of 3')).toBeOnTheScreen();
 });
 
@@ -70,6 +74,12 @@ it('edits the target rise', async () => {
   await fillField('Rise to aim for', '75');
   await pressButton('Save');
   expect(screen.getByText('Aim for 75% rise')).toBeOnTheScreen();
+});
+
+it('keeps the suggested target when its form is saved untouched', async () => {
+  await pressButton(/^Target rise/);
+  await pressButton('Save');
+  expect(screen.getByText('Doubled in size')).toBeOnTheScreen();
 });
 
 it('moves the projected finish after a delay', async () => {

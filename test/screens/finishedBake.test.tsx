@@ -21,21 +21,32 @@ beforeEach(async () => {
   await renderApp({ services, url: `/recipes/${recipeId}` });
 });
 
-it('shows its planned and actual stage times and its readings', async () => {
+it.each([
+  ['planned stage time', 'Planned 2 h'],
+  ['actual stage time', '6 h 10 min'],
+  ['readings', 'Risen 90% · 22 °C'],
+])('shows its %s', async (_subject, expectedText) => {
   await pressButton(/Good ear/);
-  for (const text of ['Planned 2 h', '6 h 10 min', 'Risen 90% · 22 °C']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('saves an edited review', async () => {
-  await pressButton(/Good ear/);
-  await pressButton('Edit rating and note');
-  await selectOption('3 stars');
-  await fillField('Note', '');
-  await pressButton('Save');
-  expect(screen.getByRole('heading', { name: '3 stars' })).toBeOnTheScreen();
-  expect(screen.queryByText('Good ear')).not.toBeOnTheScreen();
+describe('its review editor', () => {
+  beforeEach(async () => {
+    await pressButton(/Good ear/);
+    await pressButton('Edit rating and note');
+  });
+
+  it('saves a changed rating', async () => {
+    await selectOption('3 stars');
+    await pressButton('Save');
+    expect(screen.getByRole('heading', { name: '3 stars' })).toBeOnTheScreen();
+  });
+
+  it('removes a cleared note', async () => {
+    await fillField('Note', '');
+    await pressButton('Save');
+    expect(screen.queryByText('Good ear')).not.toBeOnTheScreen();
+  });
 });
 
 it('leaves the history when it is deleted', async () => {

@@ -34,22 +34,22 @@ function TargetRiseForm({ bulk }: { bulk: LoggedStage }): ReactNode {
   const { control, handleSubmit } = useValidatedForm(createTargetSchema, {
     targetRisePct: createNumberInput(formatter, getTargetRisePct(bulk), 'percent'),
   });
-  const { saveAndClose } = useSaveAndClose(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  const { saveAndClose } = useSaveAndClose(isDirty);
 
   async function saveTarget(targetRisePct: number | undefined): Promise<void> {
     await saveAndClose(setTargetRise, bulk, targetRisePct);
   }
 
+  // Storing an untouched suggestion would stop it from following the dough's temperature.
+  const handleSave = handleSubmit(({ targetRisePct }) =>
+    saveTarget(isDirty ? targetRisePct : bulk.log.targetRisePct),
+  );
+
   return (
     <Sheet
       title={t('bulk.target.title')}
-      footer={
-        <Button
-          variant="primary"
-          label={t('common.save')}
-          onPress={handleSubmit(({ targetRisePct }) => saveTarget(targetRisePct))}
-        />
-      }
+      footer={<Button variant="primary" label={t('common.save')} onPress={handleSave} />}
     >
       <Text color="textSecondary">{t('bulk.target.hint')}</Text>
       <FormNumberField
