@@ -5,7 +5,7 @@ import { addFileVersions, storedFileState } from '@/db/repositories/account';
 import { applyMergeChanges, readSnapshot } from '@/db/repositories/snapshot';
 import { t } from '@/i18n/i18n';
 import { type MergeChanges, mergeSnapshots } from '@/lib/backup/mergeSnapshots';
-import { parseSnapshotText } from '@/lib/backup/parseSnapshot';
+import { parseSnapshot, parseSnapshotText } from '@/lib/backup/parseSnapshot';
 import { type Snapshot, SNAPSHOT_HEADER } from '@/lib/backup/snapshot';
 
 import { CommandError } from '../commandError';
@@ -16,10 +16,16 @@ import type { Services } from '../services';
 /** Larger than the server's 20 MB, so that data too large to back up can still move between phones. */
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
+/** Parsing puts the properties in one order, so that equal data gives an identical file. */
+function serializeSnapshot(snapshot: Snapshot): string {
+  const parsed = parseSnapshot({ ...SNAPSHOT_HEADER, ...snapshot });
+  return JSON.stringify({ ...SNAPSHOT_HEADER, ...(parsed.error ? snapshot : parsed.snapshot) });
+}
+
 export async function exportData(services: Services): Promise<void> {
   const snapshot = await services.database.read(readSnapshot);
   const title = t('account.file.name', { date: lightFormat(Date.now(), 'yyyy-MM-dd') });
-  await shareJsonFile(services, title, JSON.stringify({ ...SNAPSHOT_HEADER, ...snapshot }));
+  await shareJsonFile(services, title, serializeSnapshot(snapshot));
   await services.database.write((tx) => addFileVersions(tx, snapshot.recipes));
 }
 
