@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 
 import { storedAlertState } from '@/db/repositories/alertState';
 import { seedRunningBake } from '@test/factories';
 import {
   advanceMinutes,
+  fillField,
   pressButton,
   renderApp,
   setAppState,
@@ -27,6 +29,11 @@ async function openWithPermission(permission, url = '/timers') {
   );
   await seedRunningBake(services);
   await renderApp({ services, url });
+}
+
+async function pressAlert(request, action = 'open') {
+  await act(() => notifier.pressNotification(request, action));
+  await waitUntilIdle();
 }
 
 describe('before permission has been requested', () => {
@@ -86,10 +93,39 @@ it('opens the bake of a tapped alert from a cold start', async () => {
 
 it('opens the bake at its next stage for "Next stage"', async () => {
   await openWithPermission({}, '/');
-  await act(() => notifier.pressNotification(notifier.getPendingRequests().at(-1), 'advance'));
-  await waitUntilIdle();
+  await pressAlert(notifier.getPendingRequests().at(-1), 'advance');
   expect(screen.getByText('Stage 2 of 2')).toBeOnTheScreen();
 });
+
+describe('an alert tapped while a sheet is open', () => {
+  beforeEach(async () => {
+    await openWithPermission({});
+    await pressButton('Quick timer');
+  });
+
+  it('replaces the sheet with the bake', async () => {
+    await pressAlert(notifier.getPendingRequests()[0]);
+    await pressButton('Back');
+    expect(screen).toHavePathname('/timers');
+  });
+
+  it('asks before discarding the input of the sheet', async () => {
+    await fillField('Label', 'Oven');
+    await pressAlert(notifier.getPendingRequests()[0]);
+    await pressButton('Discard');
+    expect(screen.getByText('Stage 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+it.each(['/', '/settings'])(
+  'opens the existing Timers tab for an app alert tapped on %s',
+  async (url) => {
+    await renderApp({ services, url });
+    await pressAlert({ target: { kind: 'app' } });
+    expect(screen).toHavePathname('/timers');
+    expect(router.canDismiss()).toBe(false);
+  },
+);
 
 it('sends a test alert from Settings', async () => {
   await renderApp({ services, url: '/settings' });

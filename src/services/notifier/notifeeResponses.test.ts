@@ -58,6 +58,12 @@ it('delivers a tap once when all three sources report it', async () => {
   expect(subscriber).toHaveBeenCalledTimes(1);
 });
 
+it('ignores a replayed launch intent, which has no pressAction', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+  await subscribe();
+  expect(subscriber).not.toHaveBeenCalled();
+});
+
 it('ignores a delivery event', async () => {
   await subscribe();
   await emitEvent(notifee.onForegroundEvent, EventType.DELIVERED);

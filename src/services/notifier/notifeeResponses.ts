@@ -38,7 +38,10 @@ export function createNotifeeResponses(): Pick<
   async function deliverLaunchResponses(handler: ResponseHandler): Promise<void> {
     for (const response of queuedResponses.splice(0)) await handler(response);
     const initialPress = await notifee.getInitialNotification();
-    await deliverPress(initialPress?.notification, initialPress?.pressAction?.id);
+    // Without pressAction it is the intent of an earlier tap, which Android replays from Recents.
+    if (initialPress?.pressAction) {
+      await deliverPress(initialPress.notification, initialPress.pressAction.id);
+    }
   }
 
   return {
