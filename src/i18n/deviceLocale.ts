@@ -4,6 +4,6 @@ export interface DeviceLocale {
   groupSeparator: string;
   /** Undefined leaves the choice to `languageTag`. */
   is24HourClock: boolean | undefined;
-  /** An IANA name. Undefined means the runtime's time zone. */
+  /** A change replaces the formatter, whose cached formats keep the zone of their creation. */
   timeZone: string | undefined;
 }

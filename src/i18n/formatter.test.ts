@@ -35,6 +35,11 @@ it('follows a 24-hour clock', () => {
   );
 });
 
+it('formats a time when the device reports a time zone that Intl rejects', () => {
+  const locale = { ...GERMAN_LOCALE, timeZone: 'GMT+01:00' };
+  expect(createTestFormatter({ locale }).formatTime(getTimeAfter(330))).toBe('14:30');
+});
+
 it.each([
   [330, '2:30 PM'],
   [DAY_MIN, 'Sat 9:00 AM'],

@@ -26,3 +26,12 @@ it.each(['', '.', '-20', '1e3', '1.2.3', '1,000,5', '1 2', '0x10', '12 g', 'Infi
     expect(parseNumber(text, '.')).toBeUndefined();
   },
 );
+
+it.each([
+  ['2٫5', 2.5],
+  ['1٫125', 1.125],
+  ['٦٥٠٫٥', 650.5],
+  ['۶۵۰', 650],
+])('parses %s as %d in a region with the Arabic decimal separator', (text, expected) => {
+  expect(parseNumber(text, '٫')).toBe(expected);
+});

@@ -40,6 +40,13 @@ describe('Android', () => {
     );
   });
 
+  it('does not mirror the English layout on a right-to-left device', () => {
+    assert.match(
+      readProjectFile('android/app/src/main/res/values/strings.xml'),
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
   it('requests only the permissions in use', () => {
     assert.deepEqual(listPermissions({ isRemoved: false }), [
       'BILLING',
