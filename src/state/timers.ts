@@ -1,4 +1,5 @@
 import { findBake, listActiveBakes } from '@/db/repositories/bakes';
+import { listPlanDueRecords } from '@/db/repositories/plans';
 import { findBakeTimer, findTimer, listTimers } from '@/db/repositories/timers';
 import type { Bake } from '@/lib/bake';
 import type { Timer } from '@/lib/timer';
@@ -17,6 +18,11 @@ export function useTimerEntries(): DatabaseQuery<TimerEntry[]> {
   return useDatabaseQuery(['timerEntries'], async (tx) =>
     buildTimerEntries(await listActiveBakes(tx), await listTimers(tx)),
   );
+}
+
+export function useDuePlanCount(): number {
+  const records = useDatabaseQuery(['planDueRecords'], listPlanDueRecords).data ?? [];
+  return useClockValue((now) => records.filter(({ dueAt }) => dueAt <= now).length);
 }
 
 export function useTimer(id: string): DatabaseQuery<Timer> {

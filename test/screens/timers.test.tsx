@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { buildRecipe, seedQuickTimers, seedRunningBake } from '@test/factories';
+import { seedPlan } from '@test/plannerFactories';
 import {
   advanceMinutes,
   fillField,
@@ -27,6 +28,14 @@ it('lists a bake that waits for weighing as ready to start', async () => {
   await seedRunningBake(services, { ingredients: buildRecipe().ingredients });
   await openTimers();
   expect(screen.getByText('Ready to start')).toBeOnTheScreen();
+});
+
+it('counts a due plan on the tab and in the header', async () => {
+  await seedPlan(services);
+  await openTimers();
+  await advanceMinutes(61);
+  expect(screen.getByRole('tab', { name: 'Timers, 1 due' })).toBeOnTheScreen();
+  expect(screen.getByText('1 due')).toBeOnTheScreen();
 });
 
 describe('with a running bake', () => {

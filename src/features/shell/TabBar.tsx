@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { t } from '@/i18n/i18n';
 import { getMostUrgentEvents } from '@/lib/timerList';
 import { useOverdueStarterCount } from '@/state/starters';
-import { useLastEventTime, useTimerEntries } from '@/state/timers';
+import { useDuePlanCount, useLastEventTime, useTimerEntries } from '@/state/timers';
 import { createThemedStyles } from '@/theme/ThemeProvider';
-import { radius, spacing } from '@/theme/tokens';
+import { borderWidth, radius, spacing } from '@/theme/tokens';
 import { useToastInset } from '@/ui/overlay/useToastInset';
 
 import { NextDueBar } from './NextDueBar';
@@ -28,12 +28,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const handleLayout = useToastInset();
   const entries = useTimerEntries().data ?? [];
   const lastEventTime = useLastEventTime(entries);
+  const duePlanCount = useDuePlanCount();
   const overdueCount = useOverdueStarterCount();
 
   const selectedName = state.routes[state.index]?.name;
   const urgentEvents = getMostUrgentEvents(entries, lastEventTime);
   const [nextDue] = urgentEvents;
-  const dueCount = urgentEvents.filter(({ event }) => event.triggerAt <= lastEventTime).length;
+  const dueTimerCount = urgentEvents.filter(({ event }) => event.triggerAt <= lastEventTime).length;
+  const dueCount = dueTimerCount + duePlanCount;
   const badges: Partial<Record<TabName, TabBadge>> = {
     timers: {
       count: dueCount,
@@ -50,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View onLayout={handleLayout} style={styles.container}>
       {nextDue && selectedName !== 'timers' && (
-        <NextDueBar {...nextDue} isDue={dueCount > 0} otherCount={urgentEvents.length - 1} />
+        <NextDueBar {...nextDue} isDue={dueTimerCount > 0} otherCount={urgentEvents.length - 1} />
       )}
       <View
         role="tablist"
@@ -72,10 +74,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { backgroundColor: colors.background },
+  container: { overflow: 'hidden', backgroundColor: colors.background },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
+    // The outline separates the dark theme's bar from the cards. Its sides are outside the screen.
+    marginHorizontal: -borderWidth.outline,
+    borderWidth: borderWidth.outline,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
     borderTopLeftRadius: radius.highlightCard,
     borderTopRightRadius: radius.highlightCard,
     backgroundColor: colors.tabBar,

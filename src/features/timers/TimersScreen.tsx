@@ -27,10 +27,15 @@ import { SwipeToCancel } from './SwipeToCancel';
 import { TimerRow } from './TimerRow';
 import { UpcomingPlans } from './UpcomingPlans';
 
-function describeCounts(entries: TimerEntry[], planCount: number, now: number): string {
-  const dueCount = entries.filter((entry) => getDueEvent(entry, now)).length;
-  const runningCount = getMostUrgentEvents(entries, now).length - dueCount;
-  const waitingCount = entries.length - dueCount - runningCount;
+function describeCounts(
+  entries: TimerEntry[],
+  { planCount, duePlanCount }: { planCount: number; duePlanCount: number },
+  now: number,
+): string {
+  const dueTimerCount = entries.filter((entry) => getDueEvent(entry, now)).length;
+  const runningCount = getMostUrgentEvents(entries, now).length - dueTimerCount;
+  const waitingCount = entries.length - dueTimerCount - runningCount;
+  const dueCount = dueTimerCount + duePlanCount;
   const counts = joinDetails(
     dueCount > 0 && t('timers.dueCount', { count: dueCount }),
     runningCount > 0 && t('timers.runningCount', { count: runningCount }),
@@ -45,13 +50,14 @@ function describeCounts(entries: TimerEntry[], planCount: number, now: number): 
 function TimerList({ entries, plans }: { entries: TimerEntry[]; plans: PlanList }): ReactNode {
   const lastEventTime = useLastEventTime(entries);
   const hasRequestedPermission = useAlertStatus()?.hasRequestedPermission;
-  // The latest due plan is the one whose alert opened this screen.
-  const duePlanIndex = useClockValue((now) =>
-    plans.entries.findLastIndex(({ plan }) => plan.startAt <= now),
+  const planCount = plans.entries.length;
+  const duePlanCount = useClockValue(
+    (now) => plans.entries.filter(({ plan }) => plan.startAt <= now).length,
   );
-  const duePlan = plans.entries[duePlanIndex];
+  // The latest due plan is the one whose alert opened this screen.
+  const duePlan = plans.entries[duePlanCount - 1];
   const hasDueTimer = entries.some((entry) => getDueEvent(entry, lastEventTime));
-  const hasContent = entries.length > 0 || plans.entries.length > 0;
+  const hasContent = entries.length > 0 || planCount > 0;
   const quickTimerButton = (
     <Button
       icon="add"
@@ -65,7 +71,7 @@ function TimerList({ entries, plans }: { entries: TimerEntry[]; plans: PlanList 
       header={
         <TabHeader
           title={t('timers.title')}
-          overline={describeCounts(entries, plans.entries.length, lastEventTime)}
+          overline={describeCounts(entries, { planCount, duePlanCount }, lastEventTime)}
         />
       }
     >
