@@ -64,7 +64,9 @@ test('writes a formula, scales it, runs two bakes across a restart and rates one
     await app.selectOption('5 stars');
     await app.pressButtonAgain('Save bake');
     await app.openTab('Recipes');
-    await expect(app.getControl('button', /^Country loaf.*5\.0 Baked today/)).toBeVisible();
+    await expect(
+      app.getControl('button', /^Country loaf.*5\.0 stars on average Baked today/),
+    ).toBeVisible();
   });
 });
 

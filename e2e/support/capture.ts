@@ -4,7 +4,10 @@ import { expect } from '@playwright/test';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const ANIMATION_DURATION_MS = 500;
 
-/** Runs in the page. A browser ignores hitSlop, which chips and the editor's two-line rows use. */
+/**
+ * Runs in the page. A browser ignores the hitSlop of chips. An ingredient's details line has a
+ * full-size equivalent in its row's menu.
+ */
 function listSmallTouchTargets() {
   const controls = document.querySelectorAll(
     'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]',
@@ -14,7 +17,7 @@ function listSmallTouchTargets() {
     const label = control.ariaLabel ?? control.textContent;
     const isChip = getComputedStyle(control).borderRadius === '999px';
     const isLargeEnough = Math.round(Math.min(width, height)) >= (isChip ? 40 : 48);
-    const isExempt = width === 0 || /^Ingredient \d+ name$| details: /.test(label);
+    const isExempt = width === 0 || label.includes(' details: ');
     return isLargeEnough || isExempt ? [] : [`${label}: ${width} × ${height}`];
   });
 }

@@ -78,6 +78,7 @@ export function Button({
       <Animated.View
         style={[
           styles.face,
+          flex !== undefined && styles.fullHeight,
           {
             minHeight: controlHeight[size] * sizeScale,
             backgroundColor: fill && colors[fill],
@@ -105,7 +106,6 @@ export function Button({
 
 const styles = StyleSheet.create({
   face: {
-    flexGrow: 1,
     minWidth: controlHeight.largeButton,
     flexDirection: 'row',
     alignItems: 'center',
@@ -116,6 +116,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: borderWidth.outline,
   },
+  // Only with `flex`: in a wrapping row, Yoga would grow the face to the height of all the lines.
+  fullHeight: { flexGrow: 1 },
   shadow: {
     position: 'absolute',
     top: shadowOffset.button,

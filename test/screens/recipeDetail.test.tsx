@@ -109,6 +109,14 @@ describe('notes', () => {
     expect(screen.getByRole('button', { name: 'Cold day' })).toHaveTextContent(/18\.5 °C kitchen/);
   });
 
+  it('repeats the error of a refused save in a toast', async () => {
+    await pressButton('Add note');
+    await pressButton('Save note');
+    expect(
+      screen.getByText('Check the field marked in red. Write a few words first'),
+    ).toBeOnTheScreen();
+  });
+
   it('edits a note', async () => {
     await pressButton('More steam');
     await fillField('Note', 'Less steam');

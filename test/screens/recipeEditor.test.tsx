@@ -87,6 +87,12 @@ describe('ingredients', () => {
     expect(screen.getByLabelText('Dough: 1,700 g')).toBeOnTheScreen();
   });
 
+  it('opens the details of a row from its menu', async () => {
+    await pressButton('Options for Water');
+    await pressButton('Show details');
+    expect(screen.getByText('Counts as')).toBeOnTheScreen();
+  });
+
   it('reorders a row', async () => {
     await pressButton('Options for Salt');
     await pressButton('Move up');

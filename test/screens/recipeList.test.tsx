@@ -50,3 +50,9 @@ it('shows the average of the rated bakes and the last baking day', async () => {
   await renderApp({ services });
   expect(screen.getByRole('button', { name: 'Margherita' })).toHaveTextContent(/4\.5Baked today/);
 });
+
+it('labels the average rating for screen readers', async () => {
+  await finishBake(services, (await startBake(services, pizzaId)).bakeId, { rating: 4 });
+  await renderApp({ services });
+  expect(screen.getByLabelText('4.0 stars on average')).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import { Column } from '@/ui/Layout';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
 import { Section } from '@/ui/Section';
+import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 import { ActiveBakes } from './ActiveBakes';
 import { BakeHistory } from './BakeHistory';
@@ -33,17 +34,20 @@ function RecipeDetailContent({
   scaleFactor: number;
 }): ReactNode {
   const formatter = useFormatter();
+  const isCompact = useIsCompactLayout();
   const { scrollRef, currentSection, scrollToSection, handleScroll, handleSectionLayout } =
     useSectionScroll();
   const { recipe, notes, history, activeBakes } = detail;
   const scaledRecipe = scaleRecipe(recipe, scaleFactor);
+  // In a compact layout, the header's three buttons leave less width than one word needs.
+  const hasHeaderTitle = currentSection !== 'formula' && !isCompact;
 
   return (
     <Screen
       scrollRef={scrollRef}
       onScroll={handleScroll}
       header={
-        <StackHeader title={currentSection === 'formula' ? undefined : recipe.name}>
+        <StackHeader title={hasHeaderTitle ? recipe.name : undefined}>
           <IconButton
             icon="create-outline"
             label={t('recipes.actions.edit')}

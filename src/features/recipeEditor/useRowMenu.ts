@@ -8,16 +8,21 @@ interface RowOperations<Values> {
   insert: (index: number, values: Values, options: { shouldFocus: boolean }) => void;
 }
 
-/** Returns a function that opens the menu of an ingredient or stage row. */
+/** Returns a function that opens the menu of an ingredient or stage row. `rowItems` come first. */
 export function useRowMenu<Values>({
   rowCount,
   move,
   remove,
   insert,
-}: RowOperations<Values>): (index: number, name: string, values: Values) => void {
+}: RowOperations<Values>): (
+  index: number,
+  name: string,
+  values: Values,
+  rowItems?: MenuItem[],
+) => void {
   const { showMenu, showToast } = useOverlay();
 
-  return (index, name, values) => {
+  return (index, name, values, rowItems = []) => {
     function handleRemove(): void {
       remove(index);
       showToast({
@@ -29,7 +34,7 @@ export function useRowMenu<Values>({
       });
     }
 
-    const items: MenuItem[] = [];
+    const items = [...rowItems];
     if (index > 0)
       items.push({
         icon: 'arrow-up',

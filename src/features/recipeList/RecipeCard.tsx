@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { IllustratedCard } from '@/components/IllustratedCard';
 import { getRecipeIllustration } from '@/components/recipeAppearance';
@@ -13,8 +14,17 @@ import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 
+function AverageRatingBadge({ rating }: { rating: number }): ReactNode {
+  const ratingText = rating.toFixed(1).replace('.', useFormatter().locale.decimalSeparator);
+  return (
+    <View accessible role="img" aria-label={t('recipes.averageRating', { rating: ratingText })}>
+      <Badge tone="accent" icon="star" label={ratingText} />
+    </View>
+  );
+}
+
 export function RecipeCard({ summary }: { summary: RecipeSummary }): ReactNode {
-  const { locale, formatPastDay, formatPercent } = useFormatter();
+  const { formatPastDay, formatPercent } = useFormatter();
   const now = useCurrentMinute();
   const { id, name, category, hydrationPct, totalDurationMin, averageRating, lastBakedAt } =
     summary;
@@ -31,13 +41,7 @@ export function RecipeCard({ summary }: { summary: RecipeSummary }): ReactNode {
       onPress={() => router.push(`/recipes/${id}`)}
     >
       <Row isWrapping>
-        {averageRating !== undefined && (
-          <Badge
-            tone="accent"
-            icon="star"
-            label={averageRating.toFixed(1).replace('.', locale.decimalSeparator)}
-          />
-        )}
+        {averageRating !== undefined && <AverageRatingBadge rating={averageRating} />}
         <Text variant="caption" color="textSecondary">
           {lastBakedAt === undefined
             ? t('recipes.notBaked')

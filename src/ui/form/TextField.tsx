@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/theme/ThemeProvider';
 import { borderWidth, controlHeight, radius, spacing } from '@/theme/tokens';
@@ -79,17 +79,19 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.5}
-          hitSlop={isBorderless ? { top: spacing.screenMargin } : undefined}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[
             styles.input,
             props.multiline && styles.multiline,
             isBorderless && styles.borderlessInput,
-            { fontFamily, fontSize, textAlign },
+            { fontFamily, fontSize },
+            // On Android, a centred or right-aligned input captures the drags that should scroll.
+            Platform.OS !== 'android' && { textAlign },
           ]}
           {...props}
         />
@@ -127,6 +129,7 @@ const useStyles = createThemedStyles(({ colors, sizeScale }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  borderlessInput: { minHeight: 28 * sizeScale },
+  // The touch target extends above the box. Android's TextInput does not support hitSlop.
+  borderlessInput: { marginTop: -spacing.md, paddingTop: spacing.md },
   multiline: { minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo } from 'react';
 import {
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   useForm,
   type UseFormReturn,
@@ -11,6 +12,9 @@ import type { z } from 'zod';
 
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
+import { t } from '@/i18n/i18n';
+
+import { useOverlay } from '../overlay/useOverlay';
 
 /**
  * A form whose schema turns typed text into stored values. A field is validated once the baker
@@ -21,6 +25,7 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
   const formatter = useFormatter();
+  const { showToast } = useOverlay();
   const resolver = useMemo(() => zodResolver(createSchema(formatter)), [createSchema, formatter]);
   const form = useForm<Values, unknown, Output>({ resolver, defaultValues, mode: 'onTouched' });
   const { subscribe, trigger } = form;
@@ -37,5 +42,17 @@ export function useValidatedForm<Values extends FieldValues, Output>(
     });
   }, [isSubmitted, subscribe, trigger]);
 
-  return form;
+  // The invalid field can be scrolled out of view, and a screen reader announces a toast.
+  function showFirstError(errors: FieldErrors<Values>): void {
+    const [firstError] = Object.values(errors);
+    showToast({
+      icon: 'alert-circle',
+      message: t('common.invalidForm', { message: firstError?.message ?? '' }),
+    });
+  }
+
+  return {
+    ...form,
+    handleSubmit: (onValid, onInvalid = showFirstError) => form.handleSubmit(onValid, onInvalid),
+  };
 }

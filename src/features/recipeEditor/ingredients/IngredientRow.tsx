@@ -11,6 +11,7 @@ import { FieldError } from '@/ui/form/FieldError';
 import { TextField } from '@/ui/form/TextField';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/Layout';
+import type { MenuItem } from '@/ui/overlay/useOverlay';
 import { useIsCompactLayout } from '@/ui/useIsCompactLayout';
 
 import { getCatalogDefaults, hasCatalogDefaults } from '../form/catalogDefaults';
@@ -22,10 +23,28 @@ import { IngredientSummary } from './IngredientSummary';
 
 const MAX_SUGGESTION_COUNT = 3;
 
+function NameSuggestions({
+  name,
+  onSelect,
+}: {
+  name: string;
+  onSelect: (suggestedName: string) => void;
+}): ReactNode {
+  const entries = suggestCatalogEntries(name, MAX_SUGGESTION_COUNT);
+  if (entries.length === 0) return null;
+  return (
+    <Row isWrapping>
+      {entries.map((entry) => (
+        <Chip key={entry.name} label={entry.name} onPress={() => onSelect(entry.name)} />
+      ))}
+    </Row>
+  );
+}
+
 interface IngredientRowProps {
   index: number;
   entryMode: EntryMode;
-  onMenuPress: (index: number, name: string) => void;
+  onMenuPress: (index: number, name: string, detailsItem: MenuItem) => void;
 }
 
 export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowProps): ReactNode {
@@ -42,7 +61,6 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
 
   if (!isExpanded && (errors?.hydration || errors?.waterContent)) setIsExpanded(true);
   const displayName = name.trim() || t('editor.unnamedIngredient', { position: index + 1 });
-  const suggestions = isSuggesting ? suggestCatalogEntries(name, MAX_SUGGESTION_COUNT) : [];
 
   function handleNameChange(newName: string): void {
     if (hasCatalogDefaults(formatter, getValues(path))) {
@@ -65,6 +83,18 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
     focusAmount();
   }
 
+  function toggleDetails(): void {
+    setIsExpanded(!isExpanded);
+  }
+
+  function handleMenuPress(): void {
+    onMenuPress(index, displayName, {
+      icon: 'options-outline',
+      label: t(isExpanded ? 'editor.row.hideDetails' : 'editor.row.showDetails'),
+      onPress: toggleDetails,
+    });
+  }
+
   const description = (
     <Column>
       <TextField
@@ -75,6 +105,7 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
         placeholder={t('editor.ingredientPlaceholder')}
         value={name}
         error={errors?.name?.message}
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={handleNameChange}
@@ -86,14 +117,19 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
         name={displayName}
         entryMode={entryMode}
         isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleDetails}
       />
     </Column>
+  );
+
+  const suggestions = isSuggesting && (
+    <NameSuggestions name={name} onSelect={handleSuggestionPress} />
   );
 
   return (
     <Column gap="sm" style={styles.row}>
       {isCompact && description}
+      {isCompact && suggestions}
       <Row style={styles.controls}>
         <Column flex={1} style={styles.description}>
           {!isCompact && description}
@@ -108,20 +144,10 @@ export function IngredientRow({ index, entryMode, onMenuPress }: IngredientRowPr
           variant="plain"
           icon="ellipsis-vertical"
           label={t('editor.row.menu', { name: displayName })}
-          onPress={() => onMenuPress(index, displayName)}
+          onPress={handleMenuPress}
         />
       </Row>
-      {suggestions.length > 0 && (
-        <Row isWrapping>
-          {suggestions.map((entry) => (
-            <Chip
-              key={entry.name}
-              label={entry.name}
-              onPress={() => handleSuggestionPress(entry.name)}
-            />
-          ))}
-        </Row>
-      )}
+      {!isCompact && suggestions}
       <FieldError message={errors?.name?.message} />
       <FieldError message={errors?.[entryMode]?.message} />
       <ReviewMark path={path} name={displayName} />

@@ -51,7 +51,7 @@ interface IngredientSummaryProps {
   onPress: () => void;
 }
 
-/** The line under an ingredient's name, which opens its details. */
+/** The line under an ingredient's name, which opens its details, as the row's menu also does. */
 export function IngredientSummary({
   index,
   name,
@@ -65,7 +65,7 @@ export function IngredientSummary({
       aria-label={t('editor.ingredientDetails', { name, summary })}
       aria-expanded={isExpanded}
       isRepeatable
-      hitSlop={{ top: spacing.xs, bottom: spacing.screenMargin }}
+      hitSlop={{ bottom: spacing.sm }}
       onPress={onPress}
       style={styles.summary}
     >

@@ -10,6 +10,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldError } from '@/ui/form/FieldError';
 import { FormNumberField } from '@/ui/form/FormFields';
 import { AddRow } from '@/ui/ListRow';
+import type { MenuItem } from '@/ui/overlay/useOverlay';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
@@ -54,8 +55,8 @@ export function IngredientsSection(): ReactNode {
     });
   }
 
-  function handleMenuPress(index: number, name: string): void {
-    openRowMenu(index, name, getValues(`ingredients.${index}`));
+  function handleMenuPress(index: number, name: string, detailsItem: MenuItem): void {
+    openRowMenu(index, name, getValues(`ingredients.${index}`), [detailsItem]);
   }
 
   return (
