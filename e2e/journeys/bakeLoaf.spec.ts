@@ -75,6 +75,8 @@ test('cancels a timer with a swipe', async ({ app, page }) => {
   await app.pressButton('Quick timer');
   await app.pressButton('Start timer');
   await app.pressButton('Not now');
+  // The banner moves the row, so its position is final only afterwards.
+  await expect(app.getText('Alerts are off')).toBeVisible();
 
   const row = app.getControl('button', /^10\smin timer/);
   await row.hover({ position: { x: 320, y: 40 } });
