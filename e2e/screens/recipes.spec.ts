@@ -56,7 +56,6 @@ test('recipe editor', async ({ app, capture }) => {
   await capture('editor-new');
   await app.pressButton('Save');
   await capture('editor-errors');
-  await app.advanceMinutes(1);
   await app.fillField('Name', 'Country sourdough');
   await app.selectOption('Sourdough');
   await app.fillField('Bread flour weight', '900');

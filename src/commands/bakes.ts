@@ -100,11 +100,10 @@ export function startBake(
   services: Services,
   recipeId: string,
   scaleFactor = 1,
-  name?: string,
 ): Promise<StageEntry> {
   return commitChange(services, async (tx, now) => {
     const recipe = requireRecord(await findRecipe(tx, recipeId), recipeId);
-    return insertBake(tx, { id: services.createId(), recipe, scaleFactor, name }, now);
+    return insertBake(tx, { id: services.createId(), recipe, scaleFactor }, now);
   });
 }
 

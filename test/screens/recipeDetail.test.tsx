@@ -117,6 +117,13 @@ describe('notes', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides the error toast when a field changes', async () => {
+    await pressButton('Add note');
+    await pressButton('Save note');
+    await fillField('Note', 'Cold day');
+    expect(screen.queryByText(/marked in red/)).not.toBeOnTheScreen();
+  });
+
   it('edits a note', async () => {
     await pressButton('More steam');
     await fillField('Note', 'Less steam');

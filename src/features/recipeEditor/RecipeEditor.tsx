@@ -13,7 +13,6 @@ import { FieldRow } from '@/ui/form/FieldRow';
 import { FormChipGroup, FormNumberField, FormTextField } from '@/ui/form/FormFields';
 import { useDiscardGuard } from '@/ui/form/useDiscardGuard';
 import { useValidatedForm } from '@/ui/form/useValidatedForm';
-import { useOverlay } from '@/ui/overlay/useOverlay';
 import { goBack } from '@/ui/screen/goBack';
 import { StackHeader } from '@/ui/screen/Header';
 import { Screen } from '@/ui/screen/Screen';
@@ -44,7 +43,6 @@ interface RecipeEditorProps {
 export function RecipeEditor({ draft, recipeId, pastedRecipe }: RecipeEditorProps): ReactNode {
   const formatter = useFormatter();
   const runCommand = useRunCommand();
-  const { showToast } = useOverlay();
   const [initialValues] = useState(() => createRecipeValues(formatter, draft));
   const form = useValidatedForm(createRecipeSchema, initialValues);
   const { control, handleSubmit } = form;
@@ -68,9 +66,8 @@ export function RecipeEditor({ draft, recipeId, pastedRecipe }: RecipeEditorProp
     goBack();
   }
 
-  const handleSave = handleSubmit(
-    (content) => (recipeId === undefined ? handleCreate(content) : handleUpdate(recipeId, content)),
-    () => showToast({ icon: 'alert-circle', message: t('editor.errors.summary') }),
+  const handleSave = handleSubmit((content) =>
+    recipeId === undefined ? handleCreate(content) : handleUpdate(recipeId, content),
   );
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -14,7 +14,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 
-import { useOverlay } from '../overlay/useOverlay';
+import { type ToastOptions, useOverlay } from '../overlay/useOverlay';
 
 /**
  * A form whose schema turns typed text into stored values. A field is validated once the baker
@@ -25,7 +25,8 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
   const formatter = useFormatter();
-  const { showToast } = useOverlay();
+  const { showToast, hideToast } = useOverlay();
+  const errorToast = useRef<ToastOptions>(null);
   const resolver = useMemo(() => zodResolver(createSchema(formatter)), [createSchema, formatter]);
   const form = useForm<Values, unknown, Output>({ resolver, defaultValues, mode: 'onTouched' });
   const { subscribe, trigger } = form;
@@ -37,18 +38,20 @@ export function useValidatedForm<Values extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback: ({ type }) => {
+        if (errorToast.current) hideToast(errorToast.current);
         if (type === 'change') void trigger();
       },
     });
-  }, [isSubmitted, subscribe, trigger]);
+  }, [hideToast, isSubmitted, subscribe, trigger]);
 
   // The invalid field can be scrolled out of view, and a screen reader announces a toast.
   function showFirstError(errors: FieldErrors<Values>): void {
     const [firstError] = Object.values(errors);
-    showToast({
+    errorToast.current = {
       icon: 'alert-circle',
       message: t('common.invalidForm', { message: firstError?.message ?? '' }),
-    });
+    };
+    showToast(errorToast.current);
   }
 
   return {

@@ -31,6 +31,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
     }
     return {
       showToast: (options) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
+      hideToast: (options) =>
+        setToast((current) => (current?.options === options ? undefined : current)),
       showDialog: (dialog) => enqueueModal({ dialog }),
       showMenu: (menu) => enqueueModal({ menu }),
       setToastInset,

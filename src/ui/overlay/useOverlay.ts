@@ -34,6 +34,8 @@ export interface MenuOptions {
 
 export interface Overlay {
   showToast(options: ToastOptions): void;
+  /** Does nothing once another toast has replaced the one shown with `options`. */
+  hideToast(options: ToastOptions): void;
   showDialog(options: DialogOptions): void;
   showMenu(options: MenuOptions): void;
   /** Sets the height of the footer or tab bar that toasts stay above. */
