@@ -44,15 +44,13 @@ export async function insertLargeRecipeBook(
       buildFinishedBake(`${recipe.id}-${rating}`, recipe, recipe.createdAt, { rating }),
     ),
   );
-  const lines = recipes
-    .slice(0, recipeCount / 20)
-    .map(({ id, name }) => ({
-      id,
-      recipeId: id,
-      recipeName: name,
-      pieceCount: 40,
-      pieceGrams: 800,
-    }));
+  const lines = recipes.slice(0, recipeCount / 20).map(({ id, name }) => ({
+    id,
+    recipeId: id,
+    recipeName: name,
+    pieceCount: 40,
+    pieceGrams: 800,
+  }));
 
   await upsertRecipes(tx, recipes);
   await upsertBakes(tx, bakes);

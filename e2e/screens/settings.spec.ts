@@ -12,7 +12,7 @@ test('settings', async ({ app, capture }) => {
 test('database states', async ({ app, capture }) => {
   await app.runDevControl('Data', 'Load sample data');
   await app.pressButton('Allow alerts');
-  await app.getText('Croissants').waitFor();
+  await app.getText('Country sourdough').waitFor();
   await app.runDevControl('Database', 'Fails to read');
   await app.pressButton(/^Country sourdough/);
   await capture('database-error');
