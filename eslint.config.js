@@ -81,6 +81,7 @@ module.exports = defineConfig([
         'error',
         { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@/', '^@test/'], ['^\\.']] },
       ],
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

@@ -10,8 +10,9 @@ export function createBrowserMediaCache(): MediaCache {
     },
     async downloadFile(url, fileName, signal) {
       const response = await fetch(url, { signal });
-      if (!response.ok)
+      if (!response.ok) {
         throw new Error(`Download of ${fileName} returned status ${response.status}`);
+      }
       const blob = await response.blob();
       await (await caches.open(CACHE_NAME)).put(`/${fileName}`, new Response(blob));
       return URL.createObjectURL(blob);

@@ -11,7 +11,8 @@ export class CommandError extends Error {
 }
 
 export function requireRecord<Value>(record: Value | undefined, id: string): Value {
-  if (record === undefined)
+  if (record === undefined) {
     throw new CommandError('common.recordDeleted', `No record has id ${id}`);
+  }
   return record;
 }

@@ -48,8 +48,9 @@ export function saveStarterLog(
     await writeStarterLog(tx, { ...input, id }, now);
     if (baselineMm !== undefined) {
       const feeding = await findLastFeeding(tx, starterId, loggedAt);
-      if (feeding && feeding.heightMm === undefined)
+      if (feeding && feeding.heightMm === undefined) {
         await writeStarterLog(tx, { ...feeding, heightMm: baselineMm }, now);
+      }
     }
     return id;
   });

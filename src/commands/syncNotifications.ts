@@ -61,8 +61,9 @@ async function applySchedule(
     const request = buildNotificationRequest(notification);
     const key = JSON.stringify([request, isExactAlarmAllowed]);
     try {
-      if (!previousKeys.has(key) || !existingIds.includes(request.id))
+      if (!previousKeys.has(key) || !existingIds.includes(request.id)) {
         await notifier.scheduleNotification(request);
+      }
       scheduledKeys.add(key);
     } catch (error) {
       logFailure(error);

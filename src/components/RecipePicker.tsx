@@ -24,7 +24,7 @@ export function RecipePicker({
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { data, isError, refetch } = useRecipeSearch({ query: searchText }, visibleCount + 1);
 
-  if (isError)
+  if (isError) {
     return (
       <Callout
         tone="danger"
@@ -32,8 +32,9 @@ export function RecipePicker({
         action={{ label: t('common.retry'), onPress: refetch }}
       />
     );
+  }
   if (!data) return null;
-  if (data.totalCount === 0)
+  if (data.totalCount === 0) {
     return (
       <Callout
         tone="accent"
@@ -42,6 +43,7 @@ export function RecipePicker({
         message={t('recipes.empty.message')}
       />
     );
+  }
 
   return (
     <>

@@ -14,13 +14,14 @@ export function useReportBackup(): (
 
   return ({ merges, failure }, trigger) => {
     const message = describeMerges(formatter, merges);
-    if (message)
+    if (message) {
       showDialog({
         title: t('account.merge.title'),
         message,
         confirmLabel: t('account.merge.confirm'),
         cancelLabel: null,
       });
+    }
     if (failure) {
       showToast({ icon: 'cloud-offline', message: t(`account.backup.failures.${failure}.title`) });
     } else if (trigger === 'requested' && !message) {

@@ -3,6 +3,7 @@ import { createContext, type PropsWithChildren, type ReactNode, use, useMemo } f
 
 import type { UnitSettings } from '@/lib/units';
 
+import { is24HourLanguage } from './deviceLocale';
 import { createFormatter, type Formatter } from './formatter';
 
 const FormatterContext = createContext<Formatter | undefined>(undefined);
@@ -22,7 +23,7 @@ export function FormatterProvider({
           languageTag,
           decimalSeparator: decimalSeparator ?? '.',
           groupSeparator: digitGroupingSeparator ?? '',
-          is24HourClock: uses24hourClock ?? undefined,
+          is24HourClock: uses24hourClock ?? is24HourLanguage(languageTag),
           timeZone: timeZone ?? undefined,
         },
         { weightUnit, tempUnit },

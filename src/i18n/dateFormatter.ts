@@ -23,8 +23,7 @@ const MAX_YEARLESS_DISTANCE_MS = 180 * MS_PER_DAY;
 
 export function createDateFormatter({ languageTag, is24HourClock }: DeviceLocale): DateFormatter {
   // The runtime supplies the time zone: Hermes throws on some names that a device reports.
-  const deviceOptions: Intl.DateTimeFormatOptions = {};
-  if (is24HourClock !== undefined) deviceOptions.hourCycle = is24HourClock ? 'h23' : 'h12';
+  const deviceOptions: Intl.DateTimeFormatOptions = { hourCycle: is24HourClock ? 'h23' : 'h12' };
 
   // Constructing an Intl.DateTimeFormat is slow on Hermes.
   const intlFormats = new Map<string, Intl.DateTimeFormat>();

@@ -25,7 +25,8 @@ export function parseNumber(text: string, decimalSeparator: string): number | un
   const [, integerPart, groupSeparator, fractionSeparator, fraction = ''] =
     GROUPED_NUMBER.exec(normalizedText) ?? [];
   if (integerPart === undefined || groupSeparator === fractionSeparator) return plainValue;
-  if (plainValue !== undefined && groupSeparator === convertToLatinNumerals(decimalSeparator))
+  if (plainValue !== undefined && groupSeparator === convertToLatinNumerals(decimalSeparator)) {
     return plainValue;
+  }
   return Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
 }

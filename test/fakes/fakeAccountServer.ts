@@ -37,8 +37,9 @@ export function createFakeAccountServer() {
         ? replyWithJson(backupsByEmail.get(email))
         : replyWithError(404, 'backup_not_found'),
     'POST /backup': ({ email, body }) => {
-      if (body.baseRevision !== (backupsByEmail.get(email)?.revision ?? 0))
+      if (body.baseRevision !== (backupsByEmail.get(email)?.revision ?? 0)) {
         return replyWithError(409, 'revision_conflict');
+      }
       const metadata = { revision: body.baseRevision + 1, savedAt: new Date().toISOString() };
       backupsByEmail.set(email, { ...metadata, snapshot: body.snapshot });
       return replyWithJson(metadata);

@@ -112,6 +112,21 @@ describe('ingredients', () => {
     ]);
   });
 
+  it('withdraws Undo when the editor closes', async () => {
+    await pressButton('Options for Water');
+    await pressButton('Remove');
+    await pressButton('Save');
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
+  it('shows a toast for an invalid row until it changes', async () => {
+    await fillField('Water weight', '');
+    await pressButton('Save');
+    expect(screen.getByText(/marked in red/)).toBeOnTheScreen();
+    await fillField('Water weight', '700');
+    expect(screen.queryByText(/marked in red/)).not.toBeOnTheScreen();
+  });
+
   it('drops a row that was left blank', async () => {
     await pressButton('Add ingredient');
     await pressButton('Save');

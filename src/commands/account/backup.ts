@@ -62,14 +62,16 @@ function mergeIntoDatabase(
 async function restoreBackup(services: Services, token: string): Promise<BackupResult> {
   const download = await services.api.downloadBackup(token);
   if (!download.isSuccess) {
-    if (download.code !== 'backup_not_found')
+    if (download.code !== 'backup_not_found') {
       return { merges: [], failure: getFailure(download.code) };
+    }
     await services.database.write((tx) => storedBackupState.update(tx, { revision: 0 }));
     return { merges: [] };
   }
   const parsed = parseSnapshot(download.data.snapshot);
-  if (parsed.error)
+  if (parsed.error) {
     return { merges: [], failure: parsed.error === 'newerVersion' ? 'newerVersion' : 'unreadable' };
+  }
   return { merges: [await mergeIntoDatabase(services, parsed.snapshot, download.data.revision)] };
 }
 
@@ -115,8 +117,9 @@ async function mergeAndUpload(services: Services, token: string): Promise<Backup
       if (restore.failure) return { merges, failure: restore.failure };
     }
     const errorCode = await uploadSnapshot(services, token);
-    if (errorCode !== 'revision_conflict')
+    if (errorCode !== 'revision_conflict') {
       return { merges, failure: errorCode && getFailure(errorCode) };
+    }
   }
   return { merges, failure: 'willRetry' };
 }

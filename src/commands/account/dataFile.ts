@@ -46,11 +46,12 @@ async function pickSnapshot({ documents }: Services): Promise<Snapshot | undefin
     );
   }
   const parsed = parseSnapshotText(await file.readText().catch(throwReadError));
-  if (parsed.error)
+  if (parsed.error) {
     throw new CommandError(
       `account.file.errors.${parsed.error}`,
       `Invalid snapshot: ${parsed.error}`,
     );
+  }
   return parsed.snapshot;
 }
 

@@ -62,8 +62,9 @@ export function useSignInSteps(
   const [error, setError] = useState<string>();
 
   async function requestCode(): Promise<void> {
-    if (!EMAIL_PATTERN.test(email.trim()))
+    if (!EMAIL_PATTERN.test(email.trim())) {
       return setError(t('account.signIn.errors.invalid_request'));
+    }
     const result = await api.requestCode(email.trim());
     if (!result.isSuccess) return setError(describeFailure(result));
     if (resendAt !== undefined) showToast({ icon: 'mail', message: t('account.signIn.resent') });

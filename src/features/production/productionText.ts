@@ -37,9 +37,18 @@ export function listProductionStats(
   { pieceCount, doughs, batchCount }: Production,
 ): { label: string; value: string }[] {
   return [
-    { label: t('recipes.scale.pieceCount'), value: formatNumber(pieceCount) },
-    { label: t('production.summary.doughs'), value: formatNumber(doughs.length) },
-    { label: t('production.summary.batches'), value: formatNumber(batchCount) },
+    {
+      label: t('production.summary.pieceLabel', { count: pieceCount }),
+      value: formatNumber(pieceCount),
+    },
+    {
+      label: t('production.summary.doughLabel', { count: doughs.length }),
+      value: formatNumber(doughs.length),
+    },
+    {
+      label: t('production.summary.batchLabel', { count: batchCount }),
+      value: formatNumber(batchCount),
+    },
   ];
 }
 

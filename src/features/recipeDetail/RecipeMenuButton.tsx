@@ -57,8 +57,9 @@ export function RecipeMenuButton({
 
   function confirmDelete(): void {
     const sentences = [t('recipes.delete.message', { name: recipe.name })];
-    if (activeBakeCount > 0)
+    if (activeBakeCount > 0) {
       sentences.push(t('recipes.delete.activeBakes', { count: activeBakeCount }));
+    }
     showDialog({
       title: t('recipes.delete.title'),
       message: sentences.join(' '),

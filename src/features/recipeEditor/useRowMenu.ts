@@ -1,5 +1,6 @@
 import { t } from '@/i18n/i18n';
 import { type MenuItem, useOverlay } from '@/ui/overlay/useOverlay';
+import { useScopedToast } from '@/ui/overlay/useScopedToast';
 
 interface RowOperations<Values> {
   rowCount: number;
@@ -20,7 +21,8 @@ export function useRowMenu<Values>({
   values: Values,
   rowItems?: MenuItem[],
 ) => void {
-  const { showMenu, showToast } = useOverlay();
+  const { showMenu } = useOverlay();
+  const { showToast } = useScopedToast();
 
   return (index, name, values, rowItems = []) => {
     function handleRemove(): void {
@@ -35,18 +37,20 @@ export function useRowMenu<Values>({
     }
 
     const items = [...rowItems];
-    if (index > 0)
+    if (index > 0) {
       items.push({
         icon: 'arrow-up',
         label: t('editor.row.moveUp'),
         onPress: () => move(index, index - 1),
       });
-    if (index < rowCount - 1)
+    }
+    if (index < rowCount - 1) {
       items.push({
         icon: 'arrow-down',
         label: t('editor.row.moveDown'),
         onPress: () => move(index, index + 1),
       });
+    }
     items.push({
       icon: 'trash-outline',
       label: t('editor.row.remove'),

@@ -73,7 +73,7 @@ export function RecipeListScreen(): ReactNode {
                 />
               </>
             }
-            floatingButton={<AddRecipeButton />}
+            floatingButton={summaries.length > 0 && <AddRecipeButton />}
             data={summaries}
             keyExtractor={(summary) => summary.id}
             renderItem={renderRecipe}

@@ -74,8 +74,9 @@ export function getScaleTarget({
         pieceCount.value === undefined ||
         pieceWeight.value === undefined ||
         lossPct === undefined
-      )
+      ) {
         return undefined;
+      }
       return { mode, pieceCount: pieceCount.value, pieceGrams: pieceWeight.value, lossPct };
     }
     case 'ingredient':

@@ -14,8 +14,9 @@ import { Section } from '@/ui/Section';
 
 function StatusBadge({ status }: { status: AlertStatus }): ReactNode {
   if (!status.isGranted) return <Badge tone="danger" label={t('settings.alerts.off')} />;
-  if (status.blockedChannel || !status.isExactAlarmAllowed)
+  if (status.blockedChannel || !status.isExactAlarmAllowed) {
     return <Badge tone="accent" label={t('settings.alerts.limited')} />;
+  }
   return <Badge tone="timer" icon="checkmark" label={t('settings.alerts.on')} />;
 }
 

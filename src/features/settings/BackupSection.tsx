@@ -46,8 +46,8 @@ function SignedInCard({
     <Card>
       <ListRow
         icon={lastBackupAt === undefined ? 'cloud-outline' : 'cloud-done-outline'}
-        title={email}
-        subtitle={
+        subtitle={email}
+        title={
           lastBackupAt === undefined
             ? t('account.backup.never')
             : t('account.backup.last', {

@@ -47,7 +47,8 @@ export function formatHeadline(formatter: Formatter, status: StarterStatus, now:
     const key = status.forecast.isLowConfidence ? 'roughRising' : 'rising';
     return t(`starter.headlines.${key}`, { time: formatter.formatDayAndTime(peakTime, now) });
   }
-  if (status.phase === 'peak' && status.forecast.isLowConfidence)
+  if (status.phase === 'peak' && status.forecast.isLowConfidence) {
     return t('starter.headlines.roughPeak');
+  }
   return t(`starter.headlines.${status.phase}`);
 }

@@ -39,8 +39,9 @@ function useMainAction({ entry: { bake }, timer, event }: EntryEvent): {
       onPress: () => runCommand(updateTimer, timer.id, { type }),
     };
   }
-  if (!bake)
+  if (!bake) {
     return { label: t('timers.done'), onPress: () => runCommand(deleteQuickTimer, timer.id) };
+  }
   const nextStage = getNextStage(bake);
   return {
     label: nextStage

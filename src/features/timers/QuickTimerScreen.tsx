@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { deleteQuickTimer } from '@/commands/timers';
+import { AlertBanner } from '@/components/AlertBanner';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { TimerCard } from '@/components/timer/TimerCard';
 import { TimerControls } from '@/components/timer/TimerControls';
@@ -41,6 +42,7 @@ function QuickTimer({ timer }: { timer: Timer }): ReactNode {
       }
     >
       <TimerCard title={timer.name} timer={timer} />
+      <AlertBanner />
     </Screen>
   );
 }

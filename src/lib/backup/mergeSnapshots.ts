@@ -56,8 +56,9 @@ function createConflictCopies(
     if (
       options.isVersionShared(versionKey, isLocalOlder ? 'local' : 'incoming') ||
       hasSameContent(localRecipe, incomingRecipe)
-    )
+    ) {
       return [];
+    }
     return [
       { ...older, id: versionKey, name: appendNameSuffix(older.name, options.conflictSuffix) },
     ];

@@ -46,8 +46,9 @@ function getPhaseStatus(overview: StarterOverview, now: number): PhaseStatus {
   const cycle = cycles.at(-1);
   const forecast = forecastPeak(cycles);
   if (!cycle || !forecast) return { phase: 'unfed' };
-  if (!hasFallen(cycle) && now < forecast.time - PEAK_WINDOW_BEFORE_MS)
+  if (!hasFallen(cycle) && now < forecast.time - PEAK_WINDOW_BEFORE_MS) {
     return { phase: 'rising', forecast };
+  }
   if (isImmature(overview, now)) return { phase: 'immature' };
   const isPastPeak = hasFallen(cycle) || now > forecast.time + PEAK_WINDOW_AFTER_MS;
   return { phase: isPastPeak ? 'falling' : 'peak', forecast };

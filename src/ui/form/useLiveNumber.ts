@@ -1,8 +1,9 @@
-import { type NumberFieldState, useControlledNumber } from './useControlledNumber';
 import { useState } from 'react';
 
 import { isInputBlank } from '@/i18n/numberInput';
 import type { NumberRange } from '@/lib/limits';
+
+import { type NumberFieldState, useControlledNumber } from './useControlledNumber';
 
 export interface LiveNumber {
   /** In stored units. Undefined while the field is blank or invalid. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -8,13 +8,14 @@ import {
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 
-import { type ToastOptions, useOverlay } from '../overlay/useOverlay';
+import { useScopedToast } from '../overlay/useScopedToast';
 
 /**
  * A form whose schema turns typed text into stored values. A field is validated once the baker
@@ -25,8 +26,7 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
   const formatter = useFormatter();
-  const { showToast, hideToast } = useOverlay();
-  const errorToast = useRef<ToastOptions>(null);
+  const { showToast, hideToast } = useScopedToast();
   const resolver = useMemo(() => zodResolver(createSchema(formatter)), [createSchema, formatter]);
   const form = useForm<Values, unknown, Output>({ resolver, defaultValues, mode: 'onTouched' });
   const { subscribe, trigger } = form;
@@ -38,20 +38,19 @@ export function useValidatedForm<Values extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback: ({ type }) => {
-        if (errorToast.current) hideToast(errorToast.current);
+        hideToast();
         if (type === 'change') void trigger();
       },
     });
   }, [hideToast, isSubmitted, subscribe, trigger]);
 
-  // The invalid field can be scrolled out of view, and a screen reader announces a toast.
+  // react-hook-form focuses an invalid input, which scrolls its error into view. A toast would cover it.
   function showFirstError(errors: FieldErrors<Values>): void {
     const [firstError] = Object.values(errors);
-    errorToast.current = {
-      icon: 'alert-circle',
-      message: t('common.invalidForm', { message: firstError?.message ?? '' }),
-    };
-    showToast(errorToast.current);
+    const message = t('common.invalidForm', { message: firstError?.message ?? '' });
+    if (firstError?.ref && 'focus' in firstError.ref)
+      AccessibilityInfo.announceForAccessibility(message);
+    else showToast({ icon: 'alert-circle', message });
   }
 
   return {

@@ -57,8 +57,9 @@ export function FormulaRowFields({
     onChange: (amount) => onChange({ ...row, amount }),
   });
 
-  if (!isExpanded && hasOwnHydration(row.role) && row.hydrationPct === undefined)
+  if (!isExpanded && hasOwnHydration(row.role) && row.hydrationPct === undefined) {
     setIsExpanded(true);
+  }
   const name = getRowName(row.name, index);
   const percentText = bakersPct === undefined ? t('calculators.noValue') : formatPercent(bakersPct);
   const weightText = grams === undefined ? t('calculators.noValue') : formatWeight(grams);

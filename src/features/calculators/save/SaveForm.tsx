@@ -16,8 +16,9 @@ import { useCommitSave } from './useCommitSave';
 
 function PreviewActions({ save, onBack }: { save: PendingSave; onBack: () => void }): ReactNode {
   const commitSave = useCommitSave();
-  if (save.kind === 'refused')
+  if (save.kind === 'refused') {
     return <Button label={t('calculators.save.changeTarget')} onPress={onBack} />;
+  }
   return (
     <Row gap="md" align="stretch">
       <Button label={t('common.back')} onPress={onBack} />

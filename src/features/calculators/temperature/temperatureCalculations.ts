@@ -80,8 +80,9 @@ export function buildWaterTemperatureCalculation(
   const { targetTempC } = inputs;
   const conditions = getMixConditions(inputs);
   const waterTempC = getRequiredWaterTemperature(inputs);
-  if (!conditions || targetTempC === undefined || waterTempC === undefined)
+  if (!conditions || targetTempC === undefined || waterTempC === undefined) {
     return INCOMPLETE_CALCULATION;
+  }
 
   const warning = WATER_WARNINGS[classifyWaterTemperature(waterTempC)];
   const iceText = describeIce(formatter, inputs);
@@ -112,8 +113,9 @@ export function buildDoughTemperatureCalculation(
   const { waterTempC } = inputs;
   const conditions = getMixConditions(inputs);
   const doughTempC = getPredictedDoughTemperature(inputs);
-  if (!conditions || waterTempC === undefined || doughTempC === undefined)
+  if (!conditions || waterTempC === undefined || doughTempC === undefined) {
     return INCOMPLETE_CALCULATION;
+  }
 
   const sentence = t('calculators.doughTemperature.note', {
     water: formatter.formatTemperature(waterTempC),

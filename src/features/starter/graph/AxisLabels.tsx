@@ -20,8 +20,9 @@ function getTickFormat(
     // Without its minutes, "Wed 12" would read as a date.
     return { weekday: 'short', hour: 'numeric', minute: is24HourClock ? '2-digit' : undefined };
   }
-  if (ticks.length > 1 && ticks.every((tick) => tick.getDate() === 1))
+  if (ticks.length > 1 && ticks.every((tick) => tick.getDate() === 1)) {
     return { month: 'short', year: 'numeric' };
+  }
   return { month: 'short', day: 'numeric' };
 }
 

@@ -27,8 +27,9 @@ function describePoint(
   now: number,
 ): string {
   const percent = formatRise(formatter, point.risePct);
-  if (series.kind === 'trend')
+  if (series.kind === 'trend') {
     return t('starter.graph.peak', { percent, date: formatter.formatDate(point.time, now) });
+  }
   const time = formatter.formatDayAndTime(point.time, now);
   const isFeeding = point.risePct === 0 && series.feedingTimes.includes(point.time);
   return isFeeding

@@ -8,8 +8,9 @@ import { formatRatio, formatRise } from '../starterText';
 
 /** "Fed 1:2:2" or "Risen 120%". */
 export function formatLogTitle(formatter: Formatter, log: StarterLog): string {
-  if (log.type === 'rise')
+  if (log.type === 'rise') {
     return t('starter.history.risen', { percent: formatRise(formatter, log.risePct ?? 0) });
+  }
   const ratio = getFeedingRatio(log);
   return ratio
     ? t('starter.history.fedAtRatio', { ratio: formatRatio(formatter, ratio) })

@@ -72,8 +72,9 @@ export function createRiseSchema(
     if (fields.unit === 'percent') return { type: 'rise', loggedAt, risePct: fields.risePct };
 
     const baselineMm = findFeedingAt(otherLogs, loggedAt)?.heightMm ?? fields.baselineMm;
-    if (baselineMm === undefined)
+    if (baselineMm === undefined) {
       return rejectField('baselineMm', t('starter.rise.baselineRequired'));
+    }
     const risePct = calculateRisePct(fields.heightMm, baselineMm);
     if (risePct > RISE_PCT_RANGE.max) {
       const max = formatter.formatPercent(RISE_PCT_RANGE.max);

@@ -68,8 +68,9 @@ export function removeBuildReferences(writtenGroups: readonly RowGroup[]): RowGr
     const build = findBuild(row, group, groups);
     if (!build) return [row];
     const isMoreThanBuilt = row.grams > sumGrams(build.rows) && !isWholeBuild(row, build);
-    if (isMoreThanBuilt || referenceByBuild.has(build))
+    if (isMoreThanBuilt || referenceByBuild.has(build)) {
       return [markForReview(row, 'possibleRepeat')];
+    }
     referenceByBuild.set(build, row);
     return [];
   }

@@ -23,8 +23,9 @@ export function markOutliers(rows: readonly ParsedRow[]): ParsedRow[] {
   };
 
   function isOutlier({ role, grams, isExcludedFromDough, sourceText }: ParsedRow): boolean {
-    if (isExcludedFromDough)
+    if (isExcludedFromDough) {
       return role === 'flour' && grams > totalFlourGrams * MAX_EXCLUDED_FLOUR_SHARE;
+    }
     if (unusualRoles[role]) return true;
     const isMinorRole = role === 'other' || role === 'salt';
     return (

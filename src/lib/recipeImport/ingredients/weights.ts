@@ -91,8 +91,9 @@ export function calculateWeight(
         Number(isMetric(second)) - Number(isMetric(first)),
     );
   if (!best) return undefined;
-  if (best.reason || best.min !== best.max)
+  if (best.reason || best.min !== best.max) {
     return { grams: best.grams, reason: best.reason ?? 'range' };
+  }
 
   // Further water goes into the dough, whereas further flour is for dusting.
   if (addition && isMetric(addition) && entry?.role === 'water') {

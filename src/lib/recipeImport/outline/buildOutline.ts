@@ -73,11 +73,11 @@ function readRows(state: ReaderState, cursor: Cursor, rows: ParsedRow[]): void {
   state.isInNotes = false;
   if (state.section === 'method') addStep(state, cursor);
   else if (isEndOfBuild(state, cursor)) startGroup(state, 'dough');
-  else if (isAfterStep(state, cursor) && state.group.rows.length > 0)
+  else if (isAfterStep(state, cursor) && state.group.rows.length > 0) {
     startGroup(state, kind, title, 'afterStep');
-  else if (cursor.previous?.type !== 'rows' && isCompleteDough(state.group))
+  } else if (cursor.previous?.type !== 'rows' && isCompleteDough(state.group)) {
     startGroup(state, kind, title);
-  else state.section = 'ingredients';
+  } else state.section = 'ingredients';
 
   state.group.rows.push(...rows);
   const buildWord = findBuildWord(state.group.title);

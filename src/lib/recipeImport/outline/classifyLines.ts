@@ -61,11 +61,13 @@ function classifyRows(line: SourceLine, rows: ParsedRow[]): ClassifiedLine {
   const text = removeParentheses(line.text);
   const isKnownIngredient = rows.some((row) => row.entry);
   // "Total flour" repeats other rows, but is kept as text in case there are none.
-  if (hasWord(text.replace(/\d.*/, ''), TOTAL_WORDS))
+  if (hasWord(text.replace(/\d.*/, ''), TOTAL_WORDS)) {
     return { ...line, type: isKnownIngredient ? 'ignored' : 'total' };
+  }
   if (!isKnownIngredient && hasWord(text, TOTAL_WORDS)) return { ...line, type: 'total' };
-  if (!isKnownIngredient && rows.some((row) => hasWord(row.name, PORTION_WORDS)))
+  if (!isKnownIngredient && rows.some((row) => hasWord(row.name, PORTION_WORDS))) {
     return { ...line, type: 'text' };
+  }
   return { ...line, type: 'rows', rows };
 }
 

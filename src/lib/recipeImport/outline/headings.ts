@@ -150,15 +150,17 @@ function isExplicitHeading(
 }
 
 function canBeImplicitHeading({ isListItem }: SourceLine, title: string): boolean {
-  if (isListItem || countWords(title) > MAX_HEADING_WORD_COUNT || /[.!?:]/.test(title))
+  if (isListItem || countWords(title) > MAX_HEADING_WORD_COUNT || /[.!?:]/.test(title)) {
     return false;
+  }
   return startsSection(title) || !REMARK_OR_NUMBER.test(title);
 }
 
 /** "Bread flour" is an ingredient, and "Alle Zutaten verkneten" is a step. */
 function isMistakenHeading(kind: Heading['kind'], title: string): boolean {
-  if (kind === 'unknown' || kind === 'dough')
+  if (kind === 'unknown' || kind === 'dough') {
     return findCatalogEntry(title.replace(/sourdough/i, '')) !== undefined;
+  }
   return ['ingredients', 'method', 'notes'].includes(kind) && findActivity(title) !== undefined;
 }
 

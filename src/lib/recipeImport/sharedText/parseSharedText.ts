@@ -57,8 +57,9 @@ function parseIngredients(lines: readonly string[]): Ingredient[] {
     const stageNumber = STAGE_REFERENCE.exec(line)?.[1];
     if (stageNumber) stageId = `stage-${stageNumber}`;
     else if (line === keywords.UNASSIGNED_HEADING) stageId = undefined;
-    else
+    else {
       ingredients.push({ ...parseIngredient(line), id: `row-${ingredients.length + 1}`, stageId });
+    }
   }
   return ingredients;
 }
