@@ -8,7 +8,6 @@ import { formatApproximateDuration } from '@/i18n/durations';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useCurrentMinute } from '@/state/clock';
 import type { RecipeSummary } from '@/state/recipes';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Layout';
@@ -23,9 +22,8 @@ function AverageRatingBadge({ rating }: { rating: number }): ReactNode {
   );
 }
 
-export function RecipeCard({ summary }: { summary: RecipeSummary }): ReactNode {
+export function RecipeCard({ summary, now }: { summary: RecipeSummary; now: number }): ReactNode {
   const { formatPastDay, formatPercent } = useFormatter();
-  const now = useCurrentMinute();
   const { id, name, category, hydrationPct, totalDurationMin, averageRating, lastBakedAt } =
     summary;
 

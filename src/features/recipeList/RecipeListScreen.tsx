@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { CATEGORIES, type Category } from '@/lib/recipe';
-import { type RecipeSummary, useRecipeSearch } from '@/state/recipes';
+import { useCurrentMinute } from '@/state/clock';
+import { useRecipeSearch } from '@/state/recipes';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,19 +18,16 @@ import { AddRecipeButton } from './AddRecipeButton';
 import { EmptyRecipeBook } from './EmptyRecipeBook';
 import { RecipeCard } from './RecipeCard';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 16;
 
 const CATEGORY_OPTIONS = [
   { value: undefined, label: t('recipes.allCategories') },
   ...CATEGORIES.map((value) => ({ value, label: t(`recipes.categories.${value}`) })),
 ];
 
-function renderRecipe({ item }: { item: RecipeSummary }): ReactElement {
-  return <RecipeCard summary={item} />;
-}
-
 export function RecipeListScreen(): ReactNode {
   const { formatNumber } = useFormatter();
+  const now = useCurrentMinute();
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<Category>();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -76,7 +74,7 @@ export function RecipeListScreen(): ReactNode {
             floatingButton={summaries.length > 0 && <AddRecipeButton />}
             data={summaries}
             keyExtractor={(summary) => summary.id}
-            renderItem={renderRecipe}
+            renderItem={({ item }) => <RecipeCard summary={item} now={now} />}
             scrollResetKey={`${category}:${searchText}`}
             onEndReached={() => setLimit(summaries.length < limit ? limit : 2 * limit)}
             ListEmptyComponent={

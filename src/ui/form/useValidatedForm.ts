@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo } from 'react';
 import {
   type DefaultValues,
+  type FieldError,
   type FieldErrors,
   type FieldValues,
+  get,
   useForm,
   type UseFormReturn,
   useFormState,
@@ -46,7 +48,7 @@ export function useValidatedForm<Values extends FieldValues, Output>(
 
   // react-hook-form focuses an invalid input, which scrolls its error into view. A toast would cover it.
   function showFirstError(errors: FieldErrors<Values>): void {
-    const [firstError] = Object.values(errors);
+    const firstError: FieldError | undefined = get(errors, Object.keys(errors)[0]);
     const message = t('common.invalidForm', { message: firstError?.message ?? '' });
     if (firstError?.ref && 'focus' in firstError.ref)
       AccessibilityInfo.announceForAccessibility(message);
