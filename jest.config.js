@@ -57,6 +57,8 @@ module.exports = {
   ],
   // The first screen test of a run transforms React Native and every route.
   testTimeout: 240_000,
+  // Also on two cores, because the screen tests together would exhaust one process's heap.
+  maxWorkers: 3,
   collectCoverageFrom: ['src/lib/**/*.ts', '!**/*.test.ts'],
   coverageReporters: [['text', { skipFull: true }], 'text-summary'],
   coverageThreshold: { global: { branches: 100, functions: 100, lines: 100, statements: 100 } },

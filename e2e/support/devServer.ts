@@ -3,10 +3,15 @@ import { once } from 'node:events';
 
 import { expect } from '@playwright/test';
 
+const databaseUrl = new URL(
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432',
+);
+databaseUrl.pathname = '/loafwright_e2e';
+
 /** Starts the server's dev entry on a free loopback port. It prints each code that its SMTP server receives. */
 export async function startDevServer() {
   const child = spawn(process.execPath, ['server/dev/start.mjs'], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
+    env: { ...process.env, DATABASE_URL: databaseUrl.href, HOST: '127.0.0.1', PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

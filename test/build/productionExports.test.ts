@@ -11,7 +11,13 @@ function readExportJson(relativePath) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
 }
 
-before(() => runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]));
+// Hermes has no compiler for Linux on Arm.
+const bytecodeFlags =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+before(() =>
+  runExpo(['export', ...bytecodeFlags, '--source-maps', '--output-dir', OUTPUT_DIRECTORY]),
+);
 
 for (const platform of ['ios', 'android']) {
   it(`exports for ${platform} with nothing from dev/ or test/`, (context) => {
