@@ -34,7 +34,12 @@ export function BatchActions({ dough, batchIndex, bake }: BatchProps): ReactNode
   // A sheet that is used daily starts a batch while the previous day's bake is still proofing.
   return (
     <Row gap="md" align="stretch">
-      <Button isGuardedOnMount label={t('production.batch.startAgain')} onPress={handleStart} />
+      <Button
+        isGuardedOnMount
+        size="largeButton"
+        label={t('production.batch.startAgain')}
+        onPress={handleStart}
+      />
       <Button
         variant="primary"
         size="largeButton"

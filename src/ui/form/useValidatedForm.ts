@@ -50,9 +50,9 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   function showFirstError(errors: FieldErrors<Values>): void {
     const firstError: FieldError | undefined = get(errors, Object.keys(errors)[0]);
     const message = t('common.invalidForm', { message: firstError?.message ?? '' });
-    if (firstError?.ref && 'focus' in firstError.ref)
+    if (firstError?.ref && 'focus' in firstError.ref) {
       AccessibilityInfo.announceForAccessibility(message);
-    else showToast({ icon: 'alert-circle', message });
+    } else showToast({ icon: 'alert-circle', message });
   }
 
   return {

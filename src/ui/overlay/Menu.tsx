@@ -15,7 +15,11 @@ export function Menu({ title, items, onClose }: MenuOptions & { onClose: () => v
   }
 
   return (
-    <ModalPanel title={title} onDismiss={onClose}>
+    <ModalPanel
+      title={title}
+      footer={<Button label={t('common.cancel')} onPress={onClose} />}
+      onDismiss={onClose}
+    >
       <View>
         {items.map((item) => (
           <ListRow
@@ -29,7 +33,6 @@ export function Menu({ title, items, onClose }: MenuOptions & { onClose: () => v
           />
         ))}
       </View>
-      <Button label={t('common.cancel')} onPress={onClose} />
     </ModalPanel>
   );
 }

@@ -22,11 +22,13 @@ const OPENING_DURATION_MS = 300;
 
 interface ModalPanelProps extends PropsWithChildren {
   title: string;
+  /** Stays visible when the content scrolls. */
+  footer?: ReactNode;
   onDismiss: () => void;
 }
 
 /** The frame of a dialog or a menu: a titled card within reach of the thumb. */
-export function ModalPanel({ title, onDismiss, children }: ModalPanelProps): ReactNode {
+export function ModalPanel({ title, footer, onDismiss, children }: ModalPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(60);
@@ -70,6 +72,7 @@ export function ModalPanel({ title, onDismiss, children }: ModalPanelProps): Rea
           </Text>
           {children}
         </ScrollView>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       {/* Absorbs the second half of a double tap, which could otherwise confirm a deletion. */}
       {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
@@ -87,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  footer: { padding: spacing.screenMargin, paddingTop: 0 },
   content: { gap: spacing.md, padding: spacing.screenMargin },
 }));
