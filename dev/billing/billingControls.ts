@@ -1,10 +1,10 @@
 import { PRODUCT_IDS } from '@/lib/learn/packs';
-import type { PurchaseOutcome } from '@/services/billing/billing';
+import type { CheckoutOutcome } from '@/services/billing/billing';
 
 import type { DevControl } from '../controls';
 import { INITIAL_STORE_STATE, type StandInBilling } from './standInBilling';
 
-const OUTCOMES_BY_LABEL: Record<string, PurchaseOutcome> = {
+const OUTCOMES_BY_LABEL: Record<string, CheckoutOutcome> = {
   Succeeds: 'purchased',
   'Is cancelled': 'cancelled',
   'Is refused': 'refused',

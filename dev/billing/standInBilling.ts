@@ -1,6 +1,6 @@
 // A store with fixed prices, for the dev entry and for Jest. The dev server accepts its tokens.
 import { PACKS, PRODUCT_IDS } from '@/lib/learn/packs';
-import type { Billing, PurchaseOutcome } from '@/services/billing/billing';
+import type { Billing, CheckoutOutcome } from '@/services/billing/billing';
 
 const STORAGE_KEY = 'dev.store';
 const DISPLAY_PRICE = '$4.99';
@@ -8,7 +8,7 @@ const DISPLAY_PRICE = '$4.99';
 interface StoreState {
   isReachable: boolean;
   /** The result of every purchase. A code is accepted only while this is `purchased`. */
-  purchaseOutcome: PurchaseOutcome;
+  purchaseOutcome: CheckoutOutcome;
   ownedProductIds: string[];
   pendingProductIds: string[];
   /** Bought on another device, and listed on this one only after a restore. */

@@ -6,7 +6,7 @@ import {
   replaceOwnedProducts,
 } from '@/lib/learn/ownership';
 import { type Pack, PRODUCT_IDS } from '@/lib/learn/packs';
-import type { PurchaseOutcome, StoreProduct } from '@/services/billing/billing';
+import type { CheckoutOutcome, StoreProduct } from '@/services/billing/billing';
 import { runWithTimeout } from '@/services/runWithTimeout';
 
 import { CommandError } from './commandError';
@@ -47,14 +47,14 @@ export async function recordPurchase(services: Services, productId: string): Pro
 }
 
 /** Only the store's list unlocks: an existing purchase that it omits has not been paid yet. */
-function verifyAlreadyOwned(services: Services, productId: string): Promise<PurchaseOutcome> {
+function verifyAlreadyOwned(services: Services, productId: string): Promise<CheckoutOutcome> {
   return syncOwnedProducts(services).then(
     (ownedProductIds) => (ownedProductIds.includes(productId) ? 'alreadyOwned' : 'pending'),
     () => 'unreachable',
   );
 }
 
-export async function buyPack(services: Services, { productId }: Pack): Promise<PurchaseOutcome> {
+export async function buyPack(services: Services, { productId }: Pack): Promise<CheckoutOutcome> {
   const storeOutcome = await services.billing.buyProduct(productId);
   const outcome =
     storeOutcome === 'alreadyOwned' ? await verifyAlreadyOwned(services, productId) : storeOutcome;

@@ -7,7 +7,7 @@ import { t } from './i18n';
 const MAX_MONTHLESS_DAY_COUNT = 14;
 
 /** "Yesterday", "Today", "Tomorrow", then "Sun 10", then "Jan 24". */
-export function formatDayLabel(
+export function formatRelativeDay(
   { formatDate, formatDateTime }: Formatter,
   time: number,
   now: number,

@@ -5,7 +5,7 @@ import { getStageReminders } from '@/lib/bake';
 import type { PlanAnchor } from '@/lib/planner/plan';
 import type { ScheduleAction } from '@/lib/planner/schedule';
 
-import { formatDayLabel } from './dayLabel';
+import { formatRelativeDay } from './dayLabel';
 import type { Formatter } from './formatter';
 import { t } from './i18n';
 import { joinDetails } from './joinDetails';
@@ -19,7 +19,7 @@ export function appendScaleFactor(formatter: Formatter, text: string, scaleFacto
 
 /** "tomorrow at 9:00 AM" or "Sun 10 at 9:00 AM", for use inside a sentence. */
 export function formatDayAtTime(formatter: Formatter, time: number, now: number): string {
-  const dayLabel = formatDayLabel(formatter, time, now);
+  const dayLabel = formatRelativeDay(formatter, time, now);
   const isWeekdayLabel = Math.abs(differenceInCalendarDays(time, now)) > 1;
   return t('planner.dayAtTime', {
     day: isWeekdayLabel ? dayLabel : lowercaseFirstLetter(dayLabel),

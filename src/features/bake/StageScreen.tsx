@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 
 import { STAGE_ICONS } from '@/components/recipeAppearance';
-import { TimerCard } from '@/components/timer/TimerCard';
+import { CountdownCard } from '@/components/timer/CountdownCard';
 import { TimerControls } from '@/components/timer/TimerControls';
 import { useAdvanceBake } from '@/components/timer/useAdvanceBake';
 import { t } from '@/i18n/i18n';
@@ -55,7 +55,7 @@ export function StageScreen({ bake, stage, timer }: ActiveBake & { stage: Stage 
       {startedTimer ? (
         <>
           <OpenReminders timer={startedTimer} />
-          <TimerCard title={stage.title} timer={startedTimer} />
+          <CountdownCard title={stage.title} timer={startedTimer} />
         </>
       ) : (
         <Text role="heading" variant="titleLarge">

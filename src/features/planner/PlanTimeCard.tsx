@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatDayLabel } from '@/i18n/dayLabel';
+import { formatRelativeDay } from '@/i18n/dayLabel';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import type { PlanAnchor } from '@/lib/planner/plan';
@@ -32,7 +32,7 @@ export function PlanTimeCard({ schedule, quietHours, shownTime }: PlanTimeCardPr
     <HighlightCard tone="timer">
       <Column aria-live="polite">
         <Text variant="label">
-          {t(`planner.headings.${shownTime}`, { day: formatDayLabel(formatter, time, now) })}
+          {t(`planner.headings.${shownTime}`, { day: formatRelativeDay(formatter, time, now) })}
         </Text>
         <FittedNumber variant="numberLarge">{formatter.formatTime(time)}</FittedNumber>
         {!findQuietHoursAction(listActions(schedule), quietHours) && (

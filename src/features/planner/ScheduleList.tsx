@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { STAGE_ICONS } from '@/components/recipeAppearance';
-import { formatDayLabel } from '@/i18n/dayLabel';
+import { formatRelativeDay } from '@/i18n/dayLabel';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -118,7 +118,7 @@ export function ScheduleList({ schedule, quietHours }: ScheduleListProps): React
       {steps.flatMap((step, index) => [
         !isSameDay(step.time, steps[index - 1]?.time ?? now) && (
           <Text key={`day-${index}`} variant="label" color="textSecondary" style={styles.row}>
-            {formatDayLabel(formatter, step.time, now)}
+            {formatRelativeDay(formatter, step.time, now)}
           </Text>
         ),
         <StepRow key={index} step={step} />,

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { buyPack, redeemCode, restorePacks } from '@/commands/purchases';
 import { t } from '@/i18n/i18n';
 import type { Pack } from '@/lib/learn/packs';
-import type { PurchaseOutcome } from '@/services/billing/billing';
+import type { CheckoutOutcome } from '@/services/billing/billing';
 import { useRunCommand } from '@/state/useRunCommand';
 import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
@@ -12,7 +12,7 @@ import { useOverlay } from '@/ui/overlay/useOverlay';
 
 import { useSignedInRestore } from './useSignedInRestore';
 
-const OUTCOME_ICONS: Record<PurchaseOutcome, IconName> = {
+const OUTCOME_ICONS: Record<CheckoutOutcome, IconName> = {
   purchased: 'lock-open',
   alreadyOwned: 'lock-open',
   pending: 'hourglass',

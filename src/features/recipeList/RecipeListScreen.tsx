@@ -16,7 +16,7 @@ import { Screen } from '@/ui/screen/Screen';
 
 import { AddRecipeButton } from './AddRecipeButton';
 import { EmptyRecipeBook } from './EmptyRecipeBook';
-import { RecipeCard } from './RecipeCard';
+import { RecipeSummaryCard } from './RecipeSummaryCard';
 
 const PAGE_SIZE = 16;
 
@@ -74,7 +74,7 @@ export function RecipeListScreen(): ReactNode {
             floatingButton={summaries.length > 0 && <AddRecipeButton />}
             data={summaries}
             keyExtractor={(summary) => summary.id}
-            renderItem={({ item }) => <RecipeCard summary={item} now={now} />}
+            renderItem={({ item }) => <RecipeSummaryCard summary={item} now={now} />}
             scrollResetKey={`${category}:${searchText}`}
             onEndReached={() => setLimit(summaries.length < limit ? limit : 2 * limit)}
             ListEmptyComponent={

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { deleteQuickTimer } from '@/commands/timers';
 import { AlertBanner } from '@/components/AlertBanner';
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { TimerCard } from '@/components/timer/TimerCard';
+import { CountdownCard } from '@/components/timer/CountdownCard';
 import { TimerControls } from '@/components/timer/TimerControls';
 import { useConfirmCancel } from '@/components/timer/useConfirmCancel';
 import { t } from '@/i18n/i18n';
@@ -41,7 +41,7 @@ function QuickTimer({ timer }: { timer: Timer }): ReactNode {
         />
       }
     >
-      <TimerCard title={timer.name} timer={timer} />
+      <CountdownCard title={timer.name} timer={timer} />
       <AlertBanner />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {
+  calculateEquivalentYeastGrams,
   convertDegrees,
-  convertYeast,
   findNearestGasMark,
   GAS_MARKS,
   getGramsPerMeasureUnit,
@@ -32,9 +32,12 @@ test.each([
   [100, 'fresh', 'activeDry', 40],
   [100, 'fresh', 'instant', 33],
   [33, 'instant', 'activeDry', 40],
-])('convertYeast turns %d g %s into %s', (grams, sourceType, targetType, expectedGrams) => {
-  expect(convertYeast(grams, sourceType, targetType)).toBe(expectedGrams);
-});
+])(
+  'calculateEquivalentYeastGrams turns %d g %s into %s',
+  (grams, sourceType, targetType, expectedGrams) => {
+    expect(calculateEquivalentYeastGrams(grams, sourceType, targetType)).toBe(expectedGrams);
+  },
+);
 
 test.each([
   [200, 'C'],

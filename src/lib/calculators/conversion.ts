@@ -94,7 +94,11 @@ export function selectVolumeUnit(cupCount: number): VolumeUnit {
   return cupCount * TABLESPOONS_PER_CUP >= 1 ? 'tbsp' : 'tsp';
 }
 
-export function convertYeast(grams: number, sourceType: YeastType, targetType: YeastType): number {
+export function calculateEquivalentYeastGrams(
+  grams: number,
+  sourceType: YeastType,
+  targetType: YeastType,
+): number {
   return removeFloatError((grams * YEAST_RATIOS[targetType]) / YEAST_RATIOS[sourceType]);
 }
 

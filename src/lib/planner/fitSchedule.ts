@@ -34,7 +34,7 @@ interface PartialSchedule {
 }
 
 /** Returns the schedule at the requested time, without checking it. */
-export function buildSchedule(
+export function buildRequestedSchedule(
   request: ScheduleRequest,
   durationsMin: StageDurations = {},
 ): Schedule {
@@ -86,5 +86,5 @@ export function fitSchedule(request: ScheduleRequest): Schedule | undefined {
     partials = extendSchedules(request, partials, stage);
   }
   const [best] = partials.sort((first, second) => first.changeMin - second.changeMin);
-  return best && buildSchedule(request, best.durationsMin);
+  return best && buildRequestedSchedule(request, best.durationsMin);
 }

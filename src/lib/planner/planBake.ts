@@ -3,7 +3,7 @@ import { setMinuteOfDay, stepTime, TIME_STEP_MS } from '../clockTime';
 import { sumBy } from '../math';
 import type { RecipeContent } from '../recipe';
 import { MIN_PER_HOUR, MS_PER_DAY, MS_PER_MIN } from '../time';
-import { buildSchedule, fitSchedule, type ScheduleRequest } from './fitSchedule';
+import { buildRequestedSchedule, fitSchedule, type ScheduleRequest } from './fitSchedule';
 import type { PlanAnchor } from './plan';
 import type { QuietHours } from './quietHours';
 import {
@@ -59,7 +59,7 @@ export function planBake(request: ScheduleRequest): PlanResult {
   const fittedSchedule = fitSchedule(request);
   if (fittedSchedule) return { schedule: fittedSchedule };
 
-  const schedule = buildSchedule(request);
+  const schedule = buildRequestedSchedule(request);
   const isReachable = request.anchorAt >= getEarliestAnchorTime(request);
   const futureActions = listActions(schedule).filter(({ time }) => time >= request.now);
   const action = isReachable ? findQuietHoursAction(futureActions, request.quietHours) : undefined;

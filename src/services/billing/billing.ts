@@ -7,14 +7,14 @@ export interface StoreProduct {
   displayPrice: string;
 }
 
-export type PurchaseOutcome =
+export type CheckoutOutcome =
   'purchased' | 'cancelled' | 'refused' | 'pending' | 'alreadyOwned' | 'unreachable';
 
 /** The store's billing. Every request except `buyProduct` rejects when the store is unreachable. */
 export interface Billing {
   /** Omits the products that the store does not sell. */
   getProducts(productIds: string[]): Promise<StoreProduct[]>;
-  buyProduct(productId: string): Promise<PurchaseOutcome>;
+  buyProduct(productId: string): Promise<CheckoutOutcome>;
   /** Synchronizes the device with the store account, which can ask for its password. */
   restorePurchases(): Promise<void>;
   /** Opens the store's redemption flow. It can resolve before the baker has entered a code. */

@@ -17,9 +17,9 @@ import { Platform } from 'react-native';
 
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import type { Billing, PurchaseOutcome } from './billing';
+import type { Billing, CheckoutOutcome } from './billing';
 
-const OUTCOMES_BY_ERROR_CODE = new Map<unknown, PurchaseOutcome>([
+const OUTCOMES_BY_ERROR_CODE = new Map<unknown, CheckoutOutcome>([
   [ErrorCode.UserCancelled, 'cancelled'],
   [ErrorCode.DeferredPayment, 'pending'],
   [ErrorCode.Pending, 'pending'],
@@ -30,7 +30,7 @@ const OUTCOMES_BY_ERROR_CODE = new Map<unknown, PurchaseOutcome>([
   [ErrorCode.ServiceTimeout, 'unreachable'],
 ]);
 
-function getErrorOutcome(error: { code?: unknown }): PurchaseOutcome {
+function getErrorOutcome(error: { code?: unknown }): CheckoutOutcome {
   return OUTCOMES_BY_ERROR_CODE.get(error.code) ?? 'refused';
 }
 
@@ -44,7 +44,7 @@ function isOwned(purchase: Purchase): boolean {
   return purchase.purchaseState === 'purchased' && !isRevoked;
 }
 
-function getPurchaseOutcome(purchase: Purchase): PurchaseOutcome {
+function getPurchaseOutcome(purchase: Purchase): CheckoutOutcome {
   if (isOwned(purchase)) return 'purchased';
   return purchase.purchaseState === 'pending' ? 'pending' : 'refused';
 }
@@ -61,10 +61,10 @@ function finishPurchase(purchase: Purchase): void {
  * Resolves with the first outcome for `productId`, from an event or from the request itself. iOS
  * emits no event when it returns the existing transaction of a product that is already owned.
  */
-function requestOutcome(productId: string): Promise<PurchaseOutcome> {
+function requestOutcome(productId: string): Promise<CheckoutOutcome> {
   const subscriptions: { remove: () => void }[] = [];
 
-  return new Promise<PurchaseOutcome>((resolve) => {
+  return new Promise<CheckoutOutcome>((resolve) => {
     function handlePurchase(purchase: Purchase): void {
       if (purchase.productId === productId) resolve(getPurchaseOutcome(purchase));
     }

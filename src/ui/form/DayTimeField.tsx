@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatDayLabel } from '@/i18n/dayLabel';
+import { formatRelativeDay } from '@/i18n/dayLabel';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/FormatterProvider';
 import { t } from '@/i18n/i18n';
@@ -41,7 +41,7 @@ function buildDayOptions(
   formatter: Formatter,
   days: readonly number[],
 ): { value: number; label: string }[] {
-  return days.map((day) => ({ value: day, label: formatDayLabel(formatter, day, Date.now()) }));
+  return days.map((day) => ({ value: day, label: formatRelativeDay(formatter, day, Date.now()) }));
 }
 
 function readTypedTime({ locale }: Formatter, text: string, baseTime: number): TypedTime {

@@ -1,6 +1,6 @@
 import type { Formatter } from '@/i18n/formatter';
 import { t } from '@/i18n/i18n';
-import { type ConversionInputs, convertYeast } from '@/lib/calculators/conversion';
+import { calculateEquivalentYeastGrams, type ConversionInputs } from '@/lib/calculators/conversion';
 import type { Dough } from '@/lib/calculators/ingredientEdits';
 import { calculateBakersPct, calculateFormula } from '@/lib/formula';
 import { roundGrams } from '@/lib/scaling';
@@ -53,7 +53,7 @@ export function buildYeastConversion(
 ): Conversion {
   if (grams === undefined) return INCOMPLETE_CALCULATION;
   // Not rounded to 0.1 g, which can be half the yeast of a long ferment.
-  const targetGrams = convertYeast(grams, sourceType, targetType);
+  const targetGrams = calculateEquivalentYeastGrams(grams, sourceType, targetType);
   const name = t(`calculators.conversion.yeastNames.${targetType}`);
   const weight = formatter.formatWeight(targetGrams);
   const source = t(`calculators.conversion.yeastAmounts.${sourceType}`, {

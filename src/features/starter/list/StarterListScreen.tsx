@@ -17,7 +17,7 @@ import { ListScreen } from '@/ui/screen/ListScreen';
 
 import { useStatusTime } from '../useStatusTime';
 import { ArchivedStarters } from './ArchivedStarters';
-import { OverdueStarterCard, StarterCard } from './StarterCard';
+import { OverdueStarterCard, StarterSummaryCard } from './StarterSummaryCard';
 
 function openNewStarter(): void {
   router.push('/starters/new');
@@ -91,7 +91,7 @@ function StarterList({ overviews }: { overviews: StarterOverview[] }): ReactNode
       data={activeOverviews}
       keyExtractor={({ starter }) => starter.id}
       renderItem={({ item, index }) => {
-        const ItemCard = item === overdueOverviews[0] ? OverdueStarterCard : StarterCard;
+        const ItemCard = item === overdueOverviews[0] ? OverdueStarterCard : StarterSummaryCard;
         // Feeding reorders the list. The key remounts a moved card, whose button then ignores the
         // second half of a double tap.
         return <ItemCard key={index} overview={item} now={now} />;

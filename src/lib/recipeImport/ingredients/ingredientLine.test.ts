@@ -1,4 +1,4 @@
-import { parseIngredientLine } from './ingredientLine';
+import { parseIngredientRow } from './ingredientLine';
 
 it.each([
   ['0,5 g yeast', 0.5],
@@ -33,7 +33,7 @@ it.each([
   ['750g h2o', 750],
   ['350 g water, ice cold (1.5 cups)', 350],
 ])('reads %j as a stated weight of %d g', (line, grams) => {
-  expect(parseIngredientLine(line)).toMatchObject([{ grams, reason: undefined }]);
+  expect(parseIngredientRow(line)).toMatchObject([{ grams, reason: undefined }]);
 });
 
 it.each([
@@ -63,7 +63,7 @@ it.each([
   ['100 g lievito madre', 100, 'hydration'],
   ['Starter (80%) 100 g', 100, 'hydration'],
 ])('estimates %j as %d g for the reason %s', (line, grams, reason) => {
-  expect(parseIngredientLine(line)).toMatchObject([{ grams, reason }]);
+  expect(parseIngredientRow(line)).toMatchObject([{ grams, reason }]);
 });
 
 it.each([
@@ -81,7 +81,7 @@ it.each([
   ['starter fed with rye flour', 'starter'],
   ['bubbly, active starter', 'starter'],
 ])('gives %j the role %s', (name, role) => {
-  expect(parseIngredientLine(`100 g ${name}`)).toMatchObject([{ role, reason: undefined }]);
+  expect(parseIngredientRow(`100 g ${name}`)).toMatchObject([{ role, reason: undefined }]);
 });
 
 it.each([
@@ -91,7 +91,7 @@ it.each([
   ['1 Ei zum Bestreichen', true],
   ['500 g flour, plus extra for dusting', undefined],
 ])('sets isExcludedFromDough of %j to %s', (line, isExcludedFromDough) => {
-  expect(parseIngredientLine(line)).toMatchObject([{ isExcludedFromDough }]);
+  expect(parseIngredientRow(line)).toMatchObject([{ isExcludedFromDough }]);
 });
 
 it.each([
@@ -100,11 +100,11 @@ it.each([
   ['500 G BREAD FLOUR', 'Bread flour'],
   ['Water 350 g (warm)', 'Water (warm)'],
 ])('names %j %j', (line, name) => {
-  expect(parseIngredientLine(line)).toMatchObject([{ name }]);
+  expect(parseIngredientRow(line)).toMatchObject([{ name }]);
 });
 
 it('reads a hydration that follows its label', () => {
-  expect(parseIngredientLine('100 g biga (hydration: 45%)')).toMatchObject([
+  expect(parseIngredientRow('100 g biga (hydration: 45%)')).toMatchObject([
     { hydrationPct: 45, reason: undefined },
   ]);
 });
@@ -116,7 +116,7 @@ it.each([
   '500g flour/350g water/10g salt',
   'Farina 0 500 g Acqua 350 g Sale fino 10 g',
 ])('splits the list %j', (line) => {
-  expect(parseIngredientLine(line).map((row) => row.grams)).toEqual([500, 350, 10]);
+  expect(parseIngredientRow(line).map((row) => row.grams)).toEqual([500, 350, 10]);
 });
 
 it.each([
@@ -132,9 +132,9 @@ it.each([
   '10am - add 100 g starter',
   'Throw away 100 g of your starter',
 ])('returns no row for %j', (line) => {
-  expect(parseIngredientLine(line)).toEqual([]);
+  expect(parseIngredientRow(line)).toEqual([]);
 });
 
 it('returns no row for a list of more than 16 parts', () => {
-  expect(parseIngredientLine('1 g salt, '.repeat(17))).toEqual([]);
+  expect(parseIngredientRow('1 g salt, '.repeat(17))).toEqual([]);
 });

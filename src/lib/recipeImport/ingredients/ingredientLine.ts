@@ -67,7 +67,7 @@ function parseItems(parts: readonly string[]): ParsedRow[] {
 }
 
 /** Returns no rows when `line` is not a weighable ingredient or a list of them. */
-export function parseIngredientLine(line: string): ParsedRow[] {
+export function parseIngredientRow(line: string): ParsedRow[] {
   if (line.length > MAX_MEASURED_LENGTH) return [];
   const parts = line.split(getItemBoundary(line));
   return parts.length > MAX_PART_COUNT ? [] : parseItems(parts);

@@ -1,6 +1,6 @@
 // Decides what each line is, as far as the line itself and its position show.
 import { MAX_NAME_LENGTH } from '../../limits';
-import { parseIngredientLine } from '../ingredients/ingredientLine';
+import { parseIngredientRow } from '../ingredients/ingredientLine';
 import type { ParsedRow } from '../ingredients/ingredientRow';
 import { findActivity, hasInstructionVerb } from '../stages/activities';
 import type { SourceLine } from '../text/sourceLines';
@@ -50,7 +50,7 @@ function splitLabelledList(line: SourceLine): SourceLine[] {
   const [, label, list] = LABELLED_LIST.exec(line.text) ?? [];
   if (!label || !list) return [line];
   const labelLine = { ...line, text: label, sourceText: label };
-  const rows = parseIngredientLine(list);
+  const rows = parseIngredientRow(list);
   const isList = rows.length > 1 && rows.every((row) => row.entry);
   return isList
     ? [labelLine, { ...line, text: list, sourceText: list, isAfterBlankLine: false }]
@@ -80,7 +80,7 @@ function classifyLine(line: SourceLine): ClassifiedLine {
   const heading = parseHeading(line);
   if (heading?.isExplicit) return { ...line, type: 'heading', heading };
   if (startsWithWord(line.text, METADATA_LABELS)) return { ...line, type: 'ignored' };
-  const rows = parseIngredientLine(line.text);
+  const rows = parseIngredientRow(line.text);
   if (rows.length > 0) return classifyRows(line, rows);
   return heading ? { ...line, type: 'heading', heading } : { ...line, type: 'text' };
 }

@@ -22,7 +22,13 @@ function AverageRatingBadge({ rating }: { rating: number }): ReactNode {
   );
 }
 
-export function RecipeCard({ summary, now }: { summary: RecipeSummary; now: number }): ReactNode {
+export function RecipeSummaryCard({
+  summary,
+  now,
+}: {
+  summary: RecipeSummary;
+  now: number;
+}): ReactNode {
   const { formatPastDay, formatPercent } = useFormatter();
   const { id, name, category, hydrationPct, totalDurationMin, averageRating, lastBakedAt } =
     summary;

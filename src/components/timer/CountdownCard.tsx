@@ -31,7 +31,7 @@ function NextEventPill({ timer, event }: { timer: Timer; event: TimerEvent }): R
 }
 
 /** The big timer: a title, the dial and the next reminder. */
-export function TimerCard({ title, timer }: { title: string; timer: Timer }): ReactNode {
+export function CountdownCard({ title, timer }: { title: string; timer: Timer }): ReactNode {
   const isCompact = useIsCompactLayout();
   const lastEventTime = useLastEventTime([{ timer }]);
   const status = getTimerStatus(timer, lastEventTime);

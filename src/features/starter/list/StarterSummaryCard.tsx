@@ -92,7 +92,7 @@ export function OverdueStarterCard({ overview, now }: StarterCardProps): ReactNo
   );
 }
 
-export function StarterCard({ overview, now }: StarterCardProps): ReactNode {
+export function StarterSummaryCard({ overview, now }: StarterCardProps): ReactNode {
   const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
   const status = getStarterStatus(overview, now);
